@@ -1,0 +1,32 @@
+/** From quietest to loudest: code compares reaches by their place here. */
+export const REACHES = ["silent", "badge", "banner", "breakthrough"];
+export const SOURCE_KINDS = ["token", "webhook", "agent"];
+export const CARD_STATES = ["held", "delivered"];
+
+/** Destinations that are reached through the app's own socket. */
+export const DEVICE_KINDS = ["phone", "watch", "browser"];
+export const DESTINATION_KINDS = [...DEVICE_KINDS, "email", "chat", "webhook"];
+export const DELIVERY_STATUSES = ["pending", "sent", "failed", "skipped"];
+
+export const PLANS = ["trial", "send", "watch"];
+
+export const WATCH_KINDS = [
+  "page_text",
+  "page_part",
+  "page_any",
+  "http_status",
+  "json_threshold",
+  "feed",
+  "releases",
+  "number_threshold",
+];
+export const WATCH_STATES = [
+  "draft",
+  "active",
+  "paused",
+  "erroring",
+  "deleted",
+];
+export const WATCH_OPERATORS = ["lt", "gt", "eq", "ne"];
+export const WATCH_INTERVALS_MIN = [5, 15, 60, 1440];
+export const DEFAULT_WATCH_INTERVAL_MIN = 15;

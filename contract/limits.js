@@ -1,0 +1,37 @@
+import { DAY_MS, MINUTE_MS, SECOND_MS } from "./time.js";
+
+const KB = 1024;
+const MB = 1024 * KB;
+
+export const TITLE_MAX_CHARS = 120;
+export const BODY_MAX_CHARS = 4000;
+/** A cut link would lead somewhere else, so a longer one is dropped. */
+export const LINK_MAX_CHARS = 4000;
+export const SEND_MAX_BYTES = MB;
+/** GitHub's own cap on a payload. */
+export const HOOK_MAX_BYTES = 25 * MB;
+/** Stripe retries for three days. */
+export const IDEMPOTENCY_WINDOW_MS = 3 * DAY_MS;
+
+export const MERGE_WINDOW_MS = 10 * MINUTE_MS;
+/** Kept besides a card's first occurrence. */
+export const OCCURRENCES_KEPT = 200;
+export const PAGE_MAX_ITEMS = 200;
+/** Counting stops here, so a huge inbox costs no more than a small one. */
+export const COUNT_CAP = 1000;
+
+export const SOURCE_NAME_MAX_CHARS = 40;
+export const RULES_MAX = 50;
+export const PREVIEW_SENDS = 50;
+export const PREVIEW_PAYLOAD_MAX_BYTES = 64 * KB;
+
+export const TRIAL_NOTIFICATIONS = 10;
+export const CAPPED_WATCHES = 3;
+
+export const CODE_LIFETIME_MS = 10 * MINUTE_MS;
+export const CODE_MAX_TRIES = 5;
+
+export const SENTENCE_MAX_CHARS = 300;
+export const FETCH_TIMEOUT_MS = 15 * SECOND_MS;
+export const FETCH_MAX_BYTES = 2 * MB;
+export const FETCH_MAX_REDIRECTS = 5;

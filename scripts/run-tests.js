@@ -1,0 +1,17 @@
+// Node 20's test runner takes no glob patterns, so the files are listed here.
+import { spawnSync } from "node:child_process";
+import { readdirSync } from "node:fs";
+import { join } from "node:path";
+
+const files = process.argv.slice(2).flatMap((folder) =>
+  readdirSync(folder, { recursive: true })
+    .filter((file) => file.endsWith(".test.js"))
+    .map((file) => join(folder, file)),
+);
+
+const { status } = spawnSync(
+  process.execPath,
+  ["--test", "--test-reporter=spec", ...files],
+  { stdio: "inherit" },
+);
+process.exitCode = status ?? 1;

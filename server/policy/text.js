@@ -1,0 +1,34 @@
+import { stripVTControlCharacters } from "node:util";
+
+const CUT_MARK = "…";
+// eslint-disable-next-line no-control-regex -- finding them is the point
+const CONTROL_CHARACTERS = /[\0-\x08\x0b-\x1f\x7f-\x9f\ufeff]/g;
+const graphemes = new Intl.Segmenter("en", { granularity: "grapheme" });
+
+/** Text without colour codes, control characters or mixed line endings. */
+export function cleanText(text) {
+  return stripVTControlCharacters(text)
+    .replace(/\r\n?/g, "\n")
+    .replace(CONTROL_CHARACTERS, "")
+    .toWellFormed()
+    .trim();
+}
+
+export function oneLine(text) {
+  return text.replace(/\s+/g, " ").trim();
+}
+
+/** The form in which two texts are compared: case and spacing don't count. */
+export function foldText(text) {
+  return oneLine(text.normalize("NFKC")).toLowerCase();
+}
+
+/** At most `maxChars` code points, cut between whole characters and marked. */
+export function cutText(text, maxChars) {
+  if (text.length <= maxChars) return text;
+  const points = Array.from(text.slice(0, 2 * maxChars + 2));
+  if (points.length <= maxChars) return text;
+  const end = points.slice(0, maxChars - 1).join("").length;
+  const { index } = graphemes.segment(text.slice(0, end + 2)).containing(end);
+  return text.slice(0, index) + CUT_MARK;
+}

@@ -1,0 +1,66 @@
+import { FRAME, trim, wordsAfter } from "./phrases.js";
+import { find, is, regroup, textOf } from "./terms.js";
+
+const COMMANDS = "ask alert watch check polite when";
+const OPENS_TEXT = "when say show article wording called";
+const OPENS_CLAUSE =
+  "when pronoun be not price page target anything say show change respond";
+const COMPARING = "below above atMost atLeast orLess orMore";
+/** After "shows", these mean that something is described and not quoted. */
+const DESCRIBING = `${COMPARING} feed statusPage outage release change new anything error httpStatus path`;
+
+/** "Apple Watch" and "says notify me" hold commands that are plain words there. */
+export function demoteCommands(terms) {
+  const plain = [];
+  for (const [index, term] of terms.entries()) {
+    const isPlain =
+      is(term, COMMANDS) && isInsideText(term, plain, terms[index + 1]);
+    plain.push(isPlain ? { ...term, role: "word" } : term);
+  }
+  return plain;
+}
+
+function isInsideText(term, before, next) {
+  const previous = before.at(-1);
+  if (is(term, "when")) return false;
+  if (is(previous, OPENS_TEXT)) return true;
+  const opener = before.findLast((earlier) => is(earlier, `${FRAME} say`));
+  return (
+    is(term, "alert watch check") &&
+    is(opener, "when say") &&
+    is(previous, "word") &&
+    Boolean(next) &&
+    !is(next, "schedule pronoun when")
+  );
+}
+
+/** Turns the bare words after "says" or "shows" into a quotation. */
+export function quoteSpokenText(terms) {
+  return regroup(terms, (index) => {
+    const verb = terms[index - 1];
+    if (!is(verb, "say show")) return null;
+    const words = wordsAfter(terms, verb);
+    const clauseEnd = words.findIndex(
+      (term, at) =>
+        is(term, "or") && is(terms[index + at + 1], `${OPENS_CLAUSE} ${FRAME}`),
+    );
+    const run = clauseEnd < 0 ? words : words.slice(0, clauseEnd);
+    const text = spokenText(run);
+    const isDescribed = is(verb, "show")
+      ? find(run, DESCRIBING)
+      : is(text[0], `${COMPARING} anything`);
+    if (text.length === 0 || isDescribed || find(run, "quote")) return null;
+    return { role: "quote", length: run.length, quoted: textOf(text) };
+  });
+}
+
+function spokenText(run) {
+  const words = trim(run, "pause", "filler");
+  const opening = words.map(({ role }) => role).join(" ");
+  const lead =
+    /^(?:article wording|anything place|helper)(?= )|^wording(?= )/.exec(
+      opening,
+    );
+  if (lead) return words.slice(lead[0].split(" ").length);
+  return /^article .* label$/.test(opening) ? words.slice(1, -1) : words;
+}

@@ -1,0 +1,44 @@
+import { find, is, matchRoles, regroup } from "./terms.js";
+
+/** A price "goes down" in another sense than a site does. */
+export function settleUpAndDown(terms) {
+  const isNumeric = find(terms, "price quantity");
+  return terms.map((term, index) => {
+    if (!/^(?:gone )?(?:up|down)$/.test(term.word)) return term;
+    const moves =
+      isNumeric || matchRoles(terms, index + 1, "to|by|below|above number");
+    return moves ? { ...term, role: is(term, "up") ? "rise" : "fall" } : term;
+  });
+}
+
+/** The number in "down for more than 5 minutes" is no threshold. */
+export function groupDurations(terms) {
+  return regroup(terms, (index) => {
+    const run = matchRoles(
+      terms,
+      index,
+      "place above|atLeast? number|article span",
+    );
+    return run?.[0].word === "for"
+      ? { role: "duration", length: run.length }
+      : null;
+  });
+}
+
+/** Drops the remark in "the price (now $60) falls" and brackets around an address. */
+export function dropAsides(terms) {
+  const kept = [];
+  for (const [index, term] of terms.entries()) {
+    const opening =
+      term.text === ")" ? kept.findLastIndex(({ text }) => text === "(") : -1;
+    if (opening < 0) {
+      kept.push(term);
+      continue;
+    }
+    const inside = kept.splice(opening).slice(1);
+    const endsRequest = index === terms.length - 1 && !find(kept, "when");
+    if (endsRequest || find(inside, "address schedule css path when"))
+      kept.push(...inside);
+  }
+  return kept;
+}

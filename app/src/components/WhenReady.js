@@ -1,0 +1,9 @@
+import FailedState from "./FailedState";
+import LoadingState from "./LoadingState";
+
+/** Renders `children(data)` once `query` has data, saved or fresh. */
+export default function WhenReady({ query, children }) {
+  if (query.data !== undefined) return children(query.data);
+  if (!query.error) return <LoadingState />;
+  return <FailedState message={query.error.message} onRetry={query.refresh} />;
+}

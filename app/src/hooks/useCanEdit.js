@@ -1,0 +1,6 @@
+import { useConnection } from "~/stores";
+
+/** Creating and editing need the server; reading does not. */
+export default function useCanEdit() {
+  return useConnection((state) => state.online);
+}

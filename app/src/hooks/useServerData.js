@@ -1,0 +1,24 @@
+import { useQuery } from "@tanstack/react-query";
+
+import api from "~/network/api";
+import { queryClient } from "~/network/serverCache";
+
+import useLiveQueryOptions from "./useLiveQueryOptions";
+
+/** The answer to `GET path`. Options: `params`, `refetchOn`, `enabled`. */
+export default function useServerData(path, options = {}) {
+  const shared = useLiveQueryOptions(path, "one", options);
+  const { data, error, isLoading, refetch } = useQuery({
+    ...shared,
+    queryFn: () => api.get(path, options.params),
+  });
+
+  return {
+    // A saved answer outlives any failure but "it no longer exists".
+    data: error?.status === 404 ? undefined : data,
+    error,
+    loading: isLoading,
+    refresh: () => refetch(),
+    setData: (next) => queryClient.setQueryData(shared.queryKey, next),
+  };
+}

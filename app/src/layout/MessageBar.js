@@ -1,0 +1,35 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Snackbar } from "react-native-paper";
+
+import { dismissMessage, useFeedback } from "~/stores";
+import { COLUMN, TAB_BAR_HEIGHT } from "~/theme";
+
+const SHOWN_MS = 5000;
+
+/** Shows what `showMessage` says. */
+export default function MessageBar() {
+  const { t } = useTranslation();
+  const message = useFeedback((state) => state.message);
+  if (!message) return null;
+
+  return (
+    <Snackbar
+      key={message}
+      visible
+      duration={SHOWN_MS}
+      onDismiss={dismissMessage}
+      icon="close"
+      onIconPress={dismissMessage}
+      iconAccessibilityLabel={t("common.close")}
+      wrapperStyle={styles.wrapper}
+      testID="message-bar"
+    >
+      {message}
+    </Snackbar>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapper: { ...COLUMN, bottom: TAB_BAR_HEIGHT },
+});

@@ -1,0 +1,56 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import Icon from "~/components/Icon";
+import { FONTS, TAB_BAR_HEIGHT, useTheme } from "~/theme";
+
+import frameScreen from "./frameScreen";
+import tabs from "./screens/tabs";
+import useHeaderOptions from "./useHeaderOptions";
+
+const Tab = createBottomTabNavigator();
+
+export default function Tabs() {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const header = useHeaderOptions();
+
+  return (
+    <Tab.Navigator
+      screenLayout={frameScreen}
+      screenOptions={{
+        ...header,
+        tabBarHideOnKeyboard: Platform.OS === "android",
+        tabBarInactiveTintColor: colors.secondary,
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+        tabBarLabelStyle: {
+          fontFamily: FONTS.semibold,
+          fontSize: 13,
+          lineHeight: 18,
+        },
+      }}
+    >
+      {tabs.map(({ name, path, icon, component }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            title: t(`common.tabs.${name}`),
+            tabBarButtonTestID: `tab-${path}`,
+            tabBarIcon: ({ color, focused }) => (
+              <Icon
+                name={focused ? icon : `${icon}-outline`}
+                size={24}
+                color={color}
+              />
+            ),
+          }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}

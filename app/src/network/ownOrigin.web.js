@@ -1,0 +1,2 @@
+/** The web app talks to the server that it came from. */
+export default window.location.origin;

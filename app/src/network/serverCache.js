@@ -1,0 +1,61 @@
+import { QueryClient } from "@tanstack/react-query";
+import { DAY_MS } from "@webhook-inbox/contract/time";
+
+import keys from "~/storage/keys";
+import offlineCopy from "~/storage/offlineCopy";
+
+// Android reads back at most 2 MB under one key.
+const SAVED_MAX_CHARS = 600_000;
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    // A server on this machine or network answers without the internet.
+    queries: { networkMode: "always", retry: false, gcTime: DAY_MS },
+  },
+});
+
+const firstPageOnly = (data) =>
+  data.pages
+    ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
+    : data;
+
+function newestAnswers() {
+  let room = SAVED_MAX_CHARS;
+  return queryClient
+    .getQueryCache()
+    .findAll({ predicate: ({ state }) => state.data != null })
+    .map(({ queryKey, state }) => ({
+      queryKey,
+      data: firstPageOnly(state.data),
+      updatedAt: state.dataUpdatedAt,
+    }))
+    .sort((a, b) => b.updatedAt - a.updatedAt)
+    .filter((answer) => {
+      const size = JSON.stringify(answer).length;
+      if (size > room) return false;
+      room -= size;
+      return true;
+    });
+}
+
+const saved = offlineCopy(keys.serverData, newestAnswers);
+
+queryClient.getQueryCache().subscribe(({ action }) => {
+  if (action?.type === "success") saved.save();
+});
+
+export async function restoreServerData() {
+  for (const { queryKey, data, updatedAt } of (await saved.read()) ?? []) {
+    queryClient.setQueryData(queryKey, data, { updatedAt });
+  }
+}
+
+/** Reloads what is on screen; other screens reload when they come back. */
+export function refreshServerData() {
+  return queryClient.invalidateQueries();
+}
+
+export function forgetServerData() {
+  queryClient.clear();
+  return saved.clear();
+}

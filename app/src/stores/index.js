@@ -1,0 +1,4 @@
+export * from "./connection";
+export * from "./device";
+export * from "./feedback";
+export * from "./session";

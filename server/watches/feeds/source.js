@@ -1,0 +1,31 @@
+import { decodeBody } from "../page/decode.js";
+import { readPage } from "../page/document.js";
+import { parseEntries } from "./entries.js";
+import { feedLinksOf } from "./links.js";
+import { readNews } from "./news.js";
+
+const FEED_OPENING = /<(?:rss|feed|rdf:RDF)[\s>]|jsonfeed\.org/;
+const OPENING_CHARS = 2000;
+
+/** A feed's reading; null when the answer is not a feed. */
+export function readFeed(response, baseline) {
+  if (response.status > 299) return null;
+  const source = decodeBody(response);
+  const feed = parseEntries(source, response.url);
+  if (feed) return readNews(feed, baseline?.state, response.at);
+  if (FEED_OPENING.test(source.slice(0, OPENING_CHARS))) {
+    return { error: "The feed is malformed, cut short or nested too deeply." };
+  }
+  return null;
+}
+
+/** Leads from a page to the feed that `isWanted`, or to watching the page itself. */
+export function leavePage(response, baseline, isWanted = () => true) {
+  const { page, shell, unreadable } = readPage(response);
+  const follow = (page ?? shell) && feedLinksOf(page ?? shell).find(isWanted);
+  if (follow) return { follow };
+  if (unreadable) return unreadable;
+  return baseline
+    ? { error: "This address no longer serves a feed." }
+    : { becomes: { kind: "page_any" } };
+}

@@ -30,3 +30,23 @@ export const WATCH_STATES = [
 export const WATCH_OPERATORS = ["lt", "gt", "eq", "ne"];
 export const WATCH_INTERVALS_MIN = [5, 15, 60, 1440];
 export const DEFAULT_WATCH_INTERVAL_MIN = 15;
+
+export const RULE_OPS = [
+  "contains",
+  "notContains",
+  "equals",
+  "notEquals",
+  "matches",
+  "gt",
+  "lt",
+];
+export const ACTIVITY_OUTCOMES = [
+  "accepted",
+  "merged",
+  "discarded",
+  "repeated",
+  "refused",
+];
+
+/** In the order of `Date.prototype.getDay`. */
+export const WEEKDAYS = ["sun", "mon", "tue", "wed", "thu", "fri", "sat"];

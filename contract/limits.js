@@ -21,7 +21,11 @@ export const PAGE_MAX_ITEMS = 200;
 export const COUNT_CAP = 1000;
 
 export const SOURCE_NAME_MAX_CHARS = 40;
+/** An account's sources are held in memory together while it is sent to. */
+export const SOURCES_MAX = 2000;
 export const RULES_MAX = 50;
+export const RULE_CONDITIONS_MAX = 10;
+export const RULE_VALUE_MAX_CHARS = 500;
 export const PREVIEW_SENDS = 50;
 export const PREVIEW_PAYLOAD_MAX_BYTES = 64 * KB;
 

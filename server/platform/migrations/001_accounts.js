@@ -1,0 +1,37 @@
+import { belongsTo } from "../database/columns.js";
+
+export { forwardOnly as down } from "../database/columns.js";
+
+export async function up(db) {
+  await db.schema.createTable("users", (table) => {
+    table.text("id").primary();
+    table.text("email").notNullable().unique();
+    table.bigint("createdAt").notNullable();
+    table.text("revision").notNullable();
+    table.text("plan").notNullable().defaultTo("trial");
+    table.bigint("planExpiresAt");
+    table.integer("trialNotificationsUsed").notNullable().defaultTo(0);
+    table.boolean("paywallDue").notNullable().defaultTo(false);
+    table.text("timeZone").notNullable();
+    table.text("quietHours").notNullable();
+    // "Be quiet now" and "end quiet early" overrule the schedule until these.
+    table.bigint("quietUntil");
+    table.bigint("awakeUntil");
+    // When to look at the user's held cards next; null while none are held.
+    table.bigint("releaseAt").index();
+  });
+
+  await db.schema.createTable("codes", (table) => {
+    table.text("id").primary();
+    table.text("subject").notNullable().index();
+    table.text("digest");
+    table.integer("tries").notNullable().defaultTo(0);
+    table.bigint("createdAt").notNullable();
+  });
+
+  await db.schema.createTable("signIns", (table) => {
+    table.text("id").primary();
+    belongsTo(table, "userId", "users").notNullable().index();
+    table.bigint("expiresAt").notNullable();
+  });
+}

@@ -1,0 +1,73 @@
+import { belongsTo } from "../database/columns.js";
+
+export { forwardOnly as down } from "../database/columns.js";
+
+export async function up(db) {
+  await db.schema.createTable("notifications", (table) => {
+    table.text("id").primary();
+    belongsTo(table, "userId", "users").notNullable();
+    // No foreign keys: a card outlives its source or watch, under its name.
+    table.text("sourceId");
+    table.text("watchId");
+    table.text("sourceName").notNullable();
+    table.text("groupKey").notNullable();
+    // The card's place in the inbox: the order of lastAt, without its ties.
+    table.bigint("position").notNullable();
+    table.integer("count").notNullable();
+    table.bigint("firstAt").notNullable();
+    table.bigint("lastAt").notNullable();
+    table.bigint("alertedAt").notNullable();
+    table.text("state").notNullable();
+    table.boolean("read").notNullable();
+    table.text("reach").notNullable();
+    table.boolean("critical").notNullable();
+    table.text("heldFor");
+    table.text("digestId");
+    table.text("reason").notNullable();
+    table.text("event");
+    table.text("title").notNullable();
+    table.text("url");
+    table.text("body").notNullable();
+
+    const partial = (name, columns, predicate) =>
+      table.index(columns, `notifications_${name}`, { predicate });
+    table.index(["userId", "position"]);
+    table.index(["groupKey", "lastAt"]);
+    partial("by_source", ["sourceId", "position"], db.whereNotNull("sourceId"));
+    partial("by_watch", ["watchId", "position"], db.whereNotNull("watchId"));
+    partial(
+      "held",
+      ["userId", "state", "position"],
+      db.whereRaw("state = 'held'"),
+    );
+    partial(
+      "unread",
+      ["userId", "state", "read"],
+      db.whereRaw("read = false and reach <> 'silent'"),
+    );
+  });
+
+  // A card that never repeated is its own only occurrence, and has no row here.
+  await db.schema.createTable("occurrences", (table) => {
+    belongsTo(table, "notificationId", "notifications").notNullable();
+    table.integer("number").notNullable();
+    table.bigint("at").notNullable();
+    table.text("body").notNullable();
+    table.primary(["notificationId", "number"]);
+  });
+
+  await db.schema.createTable("digests", (table) => {
+    table.text("id").primary();
+    belongsTo(table, "userId", "users").notNullable();
+    table.integer("count").notNullable();
+    table.text("reach").notNullable();
+    table.bigint("at").notNullable();
+    table.index(["userId", "id"]);
+  });
+
+  await db.schema.createTable("digestCards", (table) => {
+    belongsTo(table, "digestId", "digests").notNullable();
+    belongsTo(table, "notificationId", "notifications").notNullable().index();
+    table.primary(["digestId", "notificationId"]);
+  });
+}

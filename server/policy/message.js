@@ -1,0 +1,52 @@
+import {
+  BODY_MAX_CHARS,
+  LINK_MAX_CHARS,
+  TITLE_MAX_CHARS,
+} from "@webhook-inbox/contract/limits";
+import { invalid } from "../platform/errors.js";
+import { cleanText, cutText, oneLine } from "./text.js";
+
+function webLink(text) {
+  const link = URL.parse(text);
+  const isWeb = link?.protocol === "http:" || link?.protocol === "https:";
+  return isWeb && link.href.length <= LINK_MAX_CHARS ? link.href : null;
+}
+
+/**
+ * The one shape that every sender's input takes. What is too long is cut, not
+ * refused, because a cron job never reads its error; `warnings` says so.
+ */
+export function normaliseMessage(input) {
+  const warnings = [];
+  function fit(field, text, maxChars) {
+    const fitted = cutText(text, maxChars);
+    if (fitted !== text)
+      warnings.push(`${field} was cut to ${maxChars} characters.`);
+    return fitted;
+  }
+
+  const body = input.body ? cleanText(input.body) : "";
+  const title = oneLine(
+    (input.title && cleanText(input.title)) || body.split("\n", 1)[0],
+  );
+  if (!title) throw invalid("Give a title or a body.", "title");
+
+  const link = input.url?.trim();
+  const url = link ? webLink(link) : null;
+  if (link && !url) {
+    warnings.push(
+      `url was dropped: it must be an http or https address of at most ${LINK_MAX_CHARS} characters.`,
+    );
+  }
+
+  const message = {
+    title: fit("title", title, TITLE_MAX_CHARS),
+    body: fit("body", body, BODY_MAX_CHARS),
+    url,
+    critical: input.critical === true,
+    event: input.event
+      ? cutText(oneLine(cleanText(input.event)), TITLE_MAX_CHARS)
+      : null,
+  };
+  return { message, warnings };
+}

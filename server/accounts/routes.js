@@ -1,0 +1,84 @@
+import {
+  codeAnswer,
+  codeRequest,
+  signIn,
+  user,
+} from "@webhook-inbox/contract/schemas/accounts";
+import { noContent } from "@webhook-inbox/contract/schemas/common";
+import { settings } from "@webhook-inbox/contract/schemas/settings";
+import { HOUR_MS, MINUTE_MS } from "@webhook-inbox/contract/time";
+import { presentUser } from "../plans/entitlement.js";
+import { forgetOldCodes } from "./codes.js";
+import { sendSignInCode, signInWithCode } from "./emailSignIn.js";
+import { saveSettings, settingsOf } from "./settings.js";
+import { forgetOldSignIns } from "./signIns.js";
+
+// Per client address, and roomy enough for an office behind one.
+const SIGN_IN_DOOR = {
+  public: true,
+  rateLimit: { max: 60, timeWindow: 10 * MINUTE_MS },
+};
+
+export async function accountRoutes(app) {
+  const { services } = app;
+  services.jobs.add("forget old codes", HOUR_MS, () =>
+    forgetOldCodes(services),
+  );
+  services.jobs.add("forget old sign-ins", HOUR_MS, () =>
+    forgetOldSignIns(services),
+  );
+
+  app.post(
+    "/auth/code",
+    {
+      config: SIGN_IN_DOOR,
+      schema: {
+        summary: "Send a sign-in code",
+        body: codeRequest,
+        response: { 204: noContent },
+      },
+    },
+    async (request, reply) => {
+      await sendSignInCode(services, request.body.email);
+      reply.code(204);
+    },
+  );
+
+  app.post(
+    "/auth/verify",
+    {
+      config: SIGN_IN_DOOR,
+      schema: {
+        summary: "Sign in with a code",
+        body: codeAnswer,
+        response: { 200: signIn },
+      },
+    },
+    (request) => signInWithCode(services, request.body),
+  );
+
+  app.get(
+    "/me",
+    { schema: { summary: "Read the account", response: { 200: user } } },
+    (request) => presentUser(request.owner, services.clock.now()),
+  );
+
+  app.get(
+    "/settings",
+    { schema: { summary: "Read the settings", response: { 200: settings } } },
+    (request) => settingsOf(request.owner),
+  );
+
+  app.put(
+    "/settings",
+    {
+      schema: {
+        summary: "Change the settings",
+        body: settings,
+        response: { 200: settings },
+      },
+    },
+    async ({ owner, body }) =>
+      settingsOf(await saveSettings(services, owner.id, body)),
+  );
+}

@@ -1,0 +1,21 @@
+/** The latest delivery to each destination of a card, a digest or both. */
+export async function deliveryStatuses(db, { notificationId, digestId }) {
+  const rows = await db("deliveries")
+    .join("destinations", "destinations.id", "destinationId")
+    .where((subject) => {
+      if (notificationId) subject.orWhere({ notificationId });
+      if (digestId) subject.orWhere({ digestId });
+    })
+    .orderBy("deliveries.id")
+    .select(
+      "deliveries.id",
+      "destinationId",
+      "digestId",
+      "kind",
+      { label: "target" },
+      "status",
+      "attempts",
+      "error",
+    );
+  return [...new Map(rows.map((row) => [row.destinationId, row])).values()];
+}

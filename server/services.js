@@ -1,0 +1,42 @@
+import { mkdirSync } from "node:fs";
+import { systemClock } from "./platform/clock.js";
+import { openDatabase } from "./platform/database/open.js";
+import { StartError } from "./platform/errors.js";
+import { createEvents } from "./platform/events.js";
+import { createJobs } from "./platform/jobs.js";
+import { createMailer } from "./platform/mail.js";
+import { createSecrets } from "./platform/secrets.js";
+
+function openSecrets(config) {
+  try {
+    if (!config.databaseUrl)
+      mkdirSync(config.dataDir, { recursive: true, mode: 0o700 });
+    return createSecrets(config);
+  } catch (cause) {
+    throw new StartError(`DATA_DIR cannot be used: ${cause.message}`, {
+      cause,
+    });
+  }
+}
+
+/** What features are given to reach the world. `standIns` replace any of them. */
+export async function openServices(config, log, standIns) {
+  const secrets = openSecrets(config);
+  return {
+    config,
+    log,
+    secrets,
+    db: await openDatabase(config),
+    clock: systemClock,
+    events: createEvents(),
+    jobs: createJobs(log),
+    mailer: createMailer(config),
+    print: (line) => process.stdout.write(`${line}\n`),
+    ...standIns,
+  };
+}
+
+export async function closeServices({ db, mailer }) {
+  mailer?.close();
+  await db.destroy();
+}

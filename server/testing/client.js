@@ -67,3 +67,23 @@ export function createOwner(url, { token, user }) {
     },
   };
 }
+
+/** `plan` is "send" or "watch"; without it the account is on trial. */
+export async function signIn(
+  url,
+  codeFor,
+  { email = "owner@example.org", plan, timeZone } = {},
+) {
+  const visitor = createClient(url);
+  await visitor.post("/auth/code", { email });
+  const code = await codeFor(email);
+  const owner = createOwner(
+    url,
+    await visitor.post("/auth/verify", { email, code, timeZone }),
+  );
+  if (plan)
+    owner.user = await owner.post("/billing/purchase", {
+      productId: `${plan}_yearly`,
+    });
+  return owner;
+}

@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { readConfig } from "../config.js";
 import { startServer } from "../server.js";
-import { createClient, createOwner } from "./client.js";
+import { createClient, signIn } from "./client.js";
 import { createStorage } from "./storage.js";
 
 /**
@@ -64,23 +64,7 @@ export async function startTestServer(
     lastCode: (email) =>
       printed.findLast((line) => line.includes(` ${email}:`)).slice(-6),
 
-    /** `plan` is "send" or "watch"; without it the account is on trial. */
-    async signIn({ email = "owner@example.org", plan, timeZone } = {}) {
-      await server.post("/auth/code", { email });
-      const owner = createOwner(
-        url,
-        await server.post("/auth/verify", {
-          email,
-          code: server.lastCode(email),
-          timeZone,
-        }),
-      );
-      if (plan)
-        owner.user = await owner.post("/billing/purchase", {
-          productId: `${plan}_yearly`,
-        });
-      return owner;
-    },
+    signIn: (options) => signIn(url, server.lastCode, options),
   };
   return server;
 }

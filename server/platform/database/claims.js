@@ -4,7 +4,8 @@
  */
 export function claimRows(db, table, due, lease) {
   const ids = due.select(`${table}.id`);
-  if (db.client.dialect === "postgresql") ids.forNoKeyUpdate(table).skipLocked();
+  if (db.client.dialect === "postgresql")
+    ids.forNoKeyUpdate(table).skipLocked();
   // Materialised, so that PostgreSQL picks the limited rows only once.
   return db(table)
     .withMaterialized("due", ids)

@@ -1,7 +1,7 @@
 import jwt from "@fastify/jwt";
 import { SEND_MAX_BYTES } from "@webhook-inbox/contract/limits";
 import { SECOND_MS } from "@webhook-inbox/contract/time";
-import Fastify from "fastify";
+import Fastify, { LogController } from "fastify";
 import { inboxApp } from "./app.js";
 import { StartError } from "./platform/errors.js";
 import { answerError } from "./platform/http/errorAnswers.js";
@@ -26,7 +26,7 @@ export async function startServer(config, standIns) {
       stream: process.stderr,
       serializers: { req: ({ method }) => ({ method }) },
     },
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     childLoggerFactory: (logger) => logger,
     frameworkErrors: answerError,
     bodyLimit: SEND_MAX_BYTES,

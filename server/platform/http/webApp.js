@@ -26,7 +26,6 @@ export async function webApp(app) {
     root: WEB_BUILD,
     preCompressed: true,
     cacheControl: false,
-    suppressWarning: true,
     setHeaders(response, file) {
       response.setHeader("vary", "accept-encoding");
       response.setHeader(

@@ -1,0 +1,3 @@
+export * from "./app.js";
+export { eventually } from "./eventually.js";
+export * from "./server.js";

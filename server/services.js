@@ -5,6 +5,7 @@ import { StartError } from "./platform/errors.js";
 import { createEvents } from "./platform/events.js";
 import { createJobs } from "./platform/jobs.js";
 import { createMailer } from "./platform/mail.js";
+import { createOutbound } from "./platform/outbound/client.js";
 import { createSecrets } from "./platform/secrets.js";
 
 function openSecrets(config) {
@@ -31,12 +32,14 @@ export async function openServices(config, log, standIns) {
     events: createEvents(),
     jobs: createJobs(log),
     mailer: createMailer(config),
+    outbound: createOutbound(config),
     print: (line) => process.stdout.write(`${line}\n`),
     ...standIns,
   };
 }
 
-export async function closeServices({ db, mailer }) {
+export async function closeServices({ db, mailer, outbound }) {
+  await outbound.close();
   mailer?.close();
   await db.destroy();
 }

@@ -19,11 +19,19 @@ export async function startTestServer(
   const clock = { now: () => time };
 
   const start = (port) =>
-    startServer(readConfig({ ...storage.env, PORT: String(port), ...env }), {
-      clock,
-      print: (line) => printed.push(line),
-      ...standIns,
-    });
+    startServer(
+      readConfig({
+        ...storage.env,
+        PORT: String(port),
+        ALLOW_PRIVATE_TARGETS: "127.0.0.1",
+        ...env,
+      }),
+      {
+        clock,
+        print: (line) => printed.push(line),
+        ...standIns,
+      },
+    );
   let app = await start(0);
   const { port } = app.server.address();
   const url = `http://localhost:${port}`;

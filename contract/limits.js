@@ -36,6 +36,13 @@ export const CODE_LIFETIME_MS = 10 * MINUTE_MS;
 export const CODE_MAX_TRIES = 5;
 
 export const SENTENCE_MAX_CHARS = 300;
+/** Drafts are free on every plan, so an agent in a loop must not pile them up. */
+export const DRAFTS_MAX = 20;
+export const DRAFT_LIFETIME_MS = 7 * DAY_MS;
+/** A watch keeps its latest checks, and its latest changes however old. */
+export const CHECKS_KEPT = 300;
+export const CHANGES_KEPT = 100;
+export const IGNORES_MAX = 100;
 export const FETCH_TIMEOUT_MS = 15 * SECOND_MS;
 export const FETCH_MAX_BYTES = 2 * MB;
 export const FETCH_MAX_REDIRECTS = 5;

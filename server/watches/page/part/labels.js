@@ -1,0 +1,155 @@
+import {
+  elementAt,
+  lineAt,
+  lineage,
+  linesOf,
+  oncePerOutline,
+  rangeOf,
+  sizeOf,
+  textIn,
+} from "./outline.js";
+import { headingsOf } from "./sections.js";
+import { nameKey } from "./words.js";
+
+const LABEL_MAX_CHARS = 100;
+const TILE_VALUE_MAX_CHARS = 24;
+const LEADING_LABEL =
+  /^([^:：=]{1,60}?)(?::(?!\/\/|\d\d)|(?<!\d):(?=\d)|：| ?= ?)/;
+const CAPTIONS = new Set(["caption", "summary", "legend"]);
+const CONTROLS = new Set(["a", "button", "option", "nav"]);
+const CELLS = new Set(["td", "th"]);
+const WRAPPERS_MAX = 4;
+
+/**
+ * Everything on a page that may name a part, as `{text, key, start, end, form,
+ * values()}`. `form` is "heading", "field" (a term, a row's first cell, a
+ * caption, or words before a colon), "column" or "text" (any other short
+ * text). `values()` gives the ranges that it names.
+ */
+export const labelsOf = oncePerOutline((outline) => {
+  const labels = new Map();
+  function add(range, form, values) {
+    const size = sizeOf(range);
+    if (size === 0 || size > LABEL_MAX_CHARS || labels.has(range.start)) return;
+    const text = textIn(outline, range);
+    const key = nameKey(text);
+    const { start, end } = range;
+    if (key) labels.set(start, { text, key, start, end, form, values });
+  }
+
+  for (const heading of headingsOf(outline)) {
+    add(heading, "heading", () => [heading.body]);
+  }
+  for (const [element, range] of outline.ranges) {
+    if (element.name === "tr") addRow(outline, element, add);
+    if (element.name === "dt") {
+      add(range, "field", () => definitionsOf(outline, element));
+    }
+    if (CAPTIONS.has(element.name)) {
+      const { end } = rangeOf(outline, element.parent);
+      add(range, "field", () => [{ start: range.end, end }]);
+    }
+  }
+  for (const { text, start, end } of linesOf(outline)) {
+    const lead = LEADING_LABEL.exec(text);
+    if (!lead) continue;
+    const label = { start, end: Math.min(end, start + lead[0].length) };
+    add(label, "field", () => valueBeside(outline, label));
+  }
+  for (const { text, start, element } of outline.runs) {
+    if (lineage(element, WRAPPERS_MAX).some(({ name }) => CONTROLS.has(name)))
+      continue;
+    const label = { start, end: start + text.length };
+    const form = text.endsWith(":") ? "field" : "text";
+    add(label, form, () => valueBeside(outline, label));
+  }
+  return [...labels.values()].sort((a, b) => a.start - b.start);
+});
+
+function cellsOf(outline, row) {
+  return row.children.filter(
+    (cell) => CELLS.has(cell.name) && outline.ranges.has(cell),
+  );
+}
+
+function addRow(outline, row, add) {
+  const cells = cellsOf(outline, row);
+  if (cells.length < 2) return;
+  const ranges = cells.map((cell) => rangeOf(outline, cell));
+  if (row.parent.name === "thead" || cells.every(({ name }) => name === "th")) {
+    ranges.forEach((range, index) =>
+      add(range, "column", () => columnUnder(outline, row, index)),
+    );
+    return;
+  }
+  // A row may hold several pairs, or start with a rank or an icon.
+  const headers = ranges.filter((_, index) => cells[index].name === "th");
+  const firstWords = ranges.find((range) =>
+    /\p{L}/u.test(textIn(outline, range)),
+  );
+  const names =
+    headers.length > 0 ? headers : [ranges[0], firstWords ?? ranges[0]];
+  names.forEach((name, index) => {
+    const end = headers[index + 1]?.start ?? ranges.at(-1).end;
+    if (name.end < end) add(name, "field", () => [{ start: name.end, end }]);
+  });
+}
+
+function columnUnder(outline, header, index) {
+  const table = lineage(header, 3).find(({ name }) => name === "table");
+  return (table?.children ?? [])
+    .flatMap((child) => (child.name === "tr" ? child : (child.children ?? [])))
+    .filter((row) => row.name === "tr" && row !== header)
+    .flatMap((row) => cellsOf(outline, row)[index] ?? [])
+    .map((cell) => rangeOf(outline, cell));
+}
+
+function definitionsOf(outline, term) {
+  const definitions = [];
+  for (let node = term.next; node && node.name !== "dt"; node = node.next) {
+    if (outline.ranges.has(node)) definitions.push(rangeOf(outline, node));
+  }
+  return definitions;
+}
+
+/** The rest of a label's line, else the figure of its tile, else the next block. */
+function valueBeside(outline, label) {
+  const line = lineAt(outline, label.end);
+  const holder = elementAt(outline, label.end - 1);
+  if (/[^\s:：]/.test(textIn(outline, { start: label.end, end: line.end }))) {
+    return [{ start: label.end, end: nextLabelStart(outline, holder, line) }];
+  }
+  let box = holder;
+  while (box.parent && sizeOf(rangeOf(outline, box)) <= sizeOf(label) + 1) {
+    box = box.parent;
+  }
+  const { start, end } = rangeOf(outline, box);
+  if (end <= line.end) {
+    const figure = { start, end: label.start };
+    const isTile =
+      sizeOf(figure) <= TILE_VALUE_MAX_CHARS &&
+      /\d/.test(textIn(outline, figure));
+    return isTile ? [figure] : [];
+  }
+  const next = lineAt(outline, line.end + 1);
+  let block = elementAt(outline, next.start);
+  while (block !== box && block.parent !== box) block = block.parent;
+  const blockEnd = block === box ? next.end : rangeOf(outline, block).end;
+  return [{ start: next.start, end: Math.max(next.end, blockEnd) }];
+}
+
+/** In "<b>Gate:</b> 4 <b>Seat:</b> 9" the first value ends at the second label. */
+function nextLabelStart(outline, holder, line) {
+  for (let node = holder.next; node; node = node.next) {
+    const range = outline.ranges.get(node);
+    if (range?.start >= line.end) break;
+    if (
+      range &&
+      node.name === holder.name &&
+      textIn(outline, range).endsWith(":")
+    ) {
+      return range.start;
+    }
+  }
+  return line.end;
+}

@@ -1,0 +1,131 @@
+import { isHidden } from "../hidden.js";
+
+const UNSEEN = /[\p{Cc}\p{Cf}]/gu;
+const WORD_END = /[\p{L}\d]$/u;
+const WORD_START = /^[\p{L}\d\p{Sc}]/u;
+const CENTS = /^\d\d(?!\d|[.,]\d)\D{0,5}$/;
+const WHOLE_AMOUNT_END = /(?:^|[^\d.,])\d+([.,]\d{3})*$/;
+const CENTS_CLASS = /cents?\b|fraction|decimal|penny|pence|\bsup/i;
+const TAIL_CHARS = 24;
+
+/**
+ * A page's visible text with the place of every element in it, so that a part
+ * is a range `{start, end}`. Lines end with "\n". `ranges` is in page order and
+ * lacks hidden elements.
+ */
+export function outlinePage(page) {
+  const holders = new Set(page.blocks.map((block) => block.element));
+  const ranges = new Map();
+  const runs = [];
+  const pieces = [];
+  let unstarted = [];
+  let length = 0;
+  let gap = "";
+
+  function write(data, element) {
+    const spaced = data.replace(/\s+/g, " ").replace(UNSEEN, "");
+    const text = spaced.trim();
+    if (spaced.startsWith(" ")) gap ||= " ";
+    if (!text) return;
+    const run = { text, element, start: 0 };
+    const joint = runs.length ? jointBetween(runs.at(-1), gap, run) : "";
+    run.start = length + joint.length;
+    for (const range of unstarted) range.start = run.start;
+    unstarted = [];
+    runs.push(run);
+    pieces.push(joint, text);
+    length = run.start + text.length;
+    gap = spaced.endsWith(" ") ? " " : "";
+  }
+
+  function visit(node) {
+    if (node.type === "text") write(node.data, node.parent);
+    if (!node.attribs || isHidden(node)) return;
+    const breaksLine = holders.has(node) || /^[bh]r$/.test(node.name);
+    const range = { start: length, end: length };
+    ranges.set(node, range);
+    unstarted.push(range);
+    if (breaksLine) gap = "\n";
+    if (node.name === "input" && breaksLine) write(node.attribs.value, node);
+    node.children.forEach(visit);
+    if (breaksLine) gap = "\n";
+    if (unstarted.at(-1) === range) unstarted.pop();
+    range.end = length;
+  }
+
+  page.root.children.forEach(visit);
+  return { page, text: pieces.join(""), ranges, runs };
+}
+
+/** Style sheets set apart what the markup runs together, and raise the cents. */
+function jointBetween(left, gap, right) {
+  const { name, attribs } = right.element;
+  if (left.element === right.element) return gap;
+  const tail = left.text.slice(-TAIL_CHARS);
+  if (CENTS.test(right.text) && CENTS_CLASS.test(`${name} ${attribs?.class}`)) {
+    const whole = WHOLE_AMOUNT_END.exec(tail);
+    if (whole) return whole[1]?.startsWith(".") ? "," : ".";
+  }
+  if (gap || (left.text.length === 1 && right.text.length === 1)) return gap;
+  const areSiblings =
+    left.element.parent !== right.element &&
+    right.element.parent !== left.element;
+  const digitsMeet = /\d$/.test(tail) && /^\d/.test(right.text);
+  const wordsMeet = WORD_END.test(tail) && WORD_START.test(right.text);
+  return digitsMeet || (areSiblings && wordsMeet) ? " " : "";
+}
+
+/** Wraps a function of an outline so that it runs once for each. */
+export function oncePerOutline(compute) {
+  const results = new WeakMap();
+  return (outline) => {
+    if (!results.has(outline)) results.set(outline, compute(outline));
+    return results.get(outline);
+  };
+}
+
+/** The last of `items`, sorted by `start`, that starts at or before a position. */
+export function itemAt(items, position) {
+  let [low, high] = [0, items.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (items[middle].start <= position) low = middle + 1;
+    else high = middle;
+  }
+  return items[low - 1];
+}
+
+export const linesOf = oncePerOutline((outline) => {
+  let end = -1;
+  return outline.text.split("\n").map((text, index) => {
+    const start = end + 1;
+    end = start + text.length;
+    return { text, start, end, index };
+  });
+});
+
+export const lineAt = (outline, position) => itemAt(linesOf(outline), position);
+
+export const elementAt = (outline, position) =>
+  itemAt(outline.runs, position)?.element;
+
+/** The document itself, which is no element, spans the whole text. */
+export const rangeOf = (outline, node) =>
+  outline.ranges.get(node) ?? { start: 0, end: outline.text.length };
+
+export const textIn = (outline, { start, end }) =>
+  outline.text.slice(start, end);
+
+export const sizeOf = ({ start, end }) => end - start;
+
+export const holds = (outer, inner) =>
+  outer.start <= inner.start && inner.end <= outer.end;
+
+/** An element and its nearest ancestors, innermost first. */
+export function lineage(element, count) {
+  const elements = [];
+  for (let node = element; node?.attribs; node = node.parent) {
+    if (elements.push(node) === count) break;
+  }
+  return elements;
+}

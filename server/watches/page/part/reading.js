@@ -1,0 +1,75 @@
+import { cutText, oneLine } from "../../../policy/text.js";
+import { readPage } from "../document.js";
+import { lineAt, outlinePage, textIn } from "./outline.js";
+import { subjectOf } from "./subject.js";
+
+const EXCERPT_SIDE_CHARS = 80;
+const EXCERPT_MAX_CHARS = 600;
+const QUOTED_MAX_CHARS = 80;
+
+/**
+ * A kind's reading of a response, by way of its outline. JSON is handed to the kind
+ * that reads fields. A page that needs scripts is still tried, since its
+ * metadata may hold a price or the stock.
+ */
+export function readOutline(response, watch, baseline, read) {
+  const { page, shell, unreadable } = readPage(response);
+  if (page && !baseline && isJson(page.text)) {
+    return {
+      becomes: {
+        kind: "json_threshold",
+        jsonPath: watch.selector,
+        selector: null,
+      },
+    };
+  }
+  if (page) return read(outlinePage(page), watch, baseline);
+  const declared =
+    shell &&
+    subjectOf(watch.selector ?? "price") &&
+    read(outlinePage(shell), watch, baseline);
+  return declared && !declared.error ? declared : unreadable;
+}
+
+/** What the page is about, for a notification to name. */
+export function aboutOf({ page }) {
+  return cutText(page.title, QUOTED_MAX_CHARS) || new URL(page.url).host;
+}
+
+/** What was found, with the rest of its line. */
+export function excerptOf(outline, { text, start, end }) {
+  if (start === undefined) return `${text} (from the page’s product data)`;
+  const around = {
+    start: Math.max(lineAt(outline, start).start, start - EXCERPT_SIDE_CHARS),
+    end: Math.min(lineAt(outline, end).end, end + EXCERPT_SIDE_CHARS),
+  };
+  const excerpt = text && !text.includes("\n") ? textIn(outline, around) : text;
+  return cutText(excerpt, EXCERPT_MAX_CHARS).toWellFormed();
+}
+
+/** The error for something that the last check found and this one does not. */
+export function goneError(what, rivals, baseline) {
+  const fate =
+    rivals.length > 1
+      ? "now matches several places on the page"
+      : "is no longer on the page";
+  const last = oneLine(cutText(baseline.value, QUOTED_MAX_CHARS));
+  return { error: `${what} ${fate}. It last read “${last}”.` };
+}
+
+export function ambiguityWarnings({ ambiguous, text, value }) {
+  // Between comma and three digits, a thousand is all but certain.
+  if (!ambiguous || !/\d\.\d/.test(text)) return [];
+  return [
+    `Nothing on the page says how “${text}” is meant. It is read as ${value}.`,
+  ];
+}
+
+function isJson(text) {
+  if (!/^[[{]/.test(text)) return false;
+  try {
+    return Boolean(JSON.parse(text));
+  } catch {
+    return false;
+  }
+}

@@ -1,0 +1,106 @@
+import { asPrice } from "../amounts.js";
+import { holds, oncePerOutline } from "../outline.js";
+import { offersOn } from "./offers.js";
+import { buyButtonOf, distanceFromTitle, isElsewhere } from "./product.js";
+import { shownPricesOn } from "./shownPrices.js";
+
+const PLAUSIBLE_SCORE = 2.5;
+const SURE_SCORE = 6;
+/** Nearness counts half at this distance. */
+const NEAR_TITLE_CHARS = 600;
+const NEAR_BUTTON_CHARS = 150;
+
+/**
+ * The price of the page's own product, or null: `{value, text, currency, sure,
+ * declared}`, with `start` and `end` where the page shows it.
+ */
+export const productPriceOn = oncePerOutline((outline) => {
+  const shown = ranked(outline);
+  const best = shown.find(
+    ({ struck, score }) => !struck && score >= PLAUSIBLE_SCORE,
+  );
+  const declared = declaredPrice(outline, shown, best);
+  if (declared)
+    return { ...declared, ambiguous: false, sure: true, declared: true };
+  return best
+    ? { ...best, sure: best.score >= SURE_SCORE, declared: false }
+    : null;
+});
+
+/** The one selling price in a part of the page, or null. */
+export function priceWithin(outline, part) {
+  const [best, ...others] = shownPricesOn(outline)
+    .filter((price) => holds(part, price) && !price.struck && price.score > -2)
+    .sort((a, b) => b.score - a.score);
+  const isTied = others.some(
+    ({ score, value }) => score === best.score && value !== best.value,
+  );
+  return best && !isTied ? best : null;
+}
+
+function ranked(outline) {
+  const button = buyButtonOf(outline);
+  const nearness = (distance, half) => half / (half + Math.abs(distance));
+  let ahead = 0;
+  return shownPricesOn(outline)
+    .filter((price) => !isElsewhere(outline, price))
+    .map((price) => ({ ...price, distance: distanceFromTitle(outline, price) }))
+    .sort((a, b) => a.distance - b.distance)
+    .map((price) => {
+      const place =
+        (3 + 1 / (1 + ahead)) * nearness(price.distance, NEAR_TITLE_CHARS) +
+        (button
+          ? 1.5 * nearness(button.start - price.end, NEAR_BUTTON_CHARS)
+          : 0);
+      if (!price.struck && price.score >= PLAUSIBLE_SCORE) ahead += 1;
+      return { ...price, score: price.score + place };
+    })
+    .sort((a, b) => b.score - a.score);
+}
+
+/** Metadata decides, unless the page shows that it is the old price or in cents. */
+function declaredPrice(outline, shown, best) {
+  const priced = offersOn(outline).filter((offer) => offer.amount);
+  const offers = priced[0]?.chosen ? [priced[0]] : priced;
+  if (offers.length === 0) return null;
+  const values = new Set(
+    offers.flatMap(({ amount }) => [
+      amount.value,
+      asPrice(amount).value,
+      Number(amount.value.toFixed(2)),
+    ]),
+  );
+  const echoes = shown.filter(({ value }) => values.has(value));
+  const struck = new Set(
+    echoes.filter((echo) => echo.struck).map(({ value }) => value),
+  );
+  const standing = echoes.find(
+    (echo) => !echo.struck && (echo === best || !struck.has(echo.value)),
+  );
+  if (standing) return standing;
+
+  const [
+    {
+      amount: { value },
+      currency = null,
+    },
+  ] = offers;
+  const isReduced = struck.has(value) && best?.value < value;
+  const isInCents = Math.round(best?.value * 100) === value;
+  if (isReduced || isInCents) return best;
+  const code = /^[a-z]{3}$/i.test(currency) ? currency.toUpperCase() : null;
+  return {
+    value,
+    currency: code,
+    text: [priceDigits(value), code].join(" ").trim(),
+  };
+}
+
+/** A price as a plain decimal, with both digits of its cents. */
+export function priceDigits(value) {
+  return value.toLocaleString("en", {
+    useGrouping: false,
+    minimumFractionDigits: Number.isInteger(value) ? 0 : 2,
+    maximumFractionDigits: 10,
+  });
+}

@@ -29,6 +29,8 @@ export async function createDoor(app) {
   }
 
   return {
+    pace,
+
     /** An onRequest hook, so that a stranger's body is never read. */
     async identify(request) {
       try {

@@ -6,6 +6,7 @@ import { acceptRawBodies } from "./body/raw.js";
 import { readSend } from "./body/send.js";
 import { createDoor } from "./door.js";
 import { mapWebhook } from "./mappers/index.js";
+import { mcpRoute } from "./mcp/route.js";
 import { hookSchema, sendSchema } from "./schemas.js";
 import { findSignatureProblem } from "./signatures.js";
 
@@ -72,4 +73,6 @@ export async function intakeRoutes(app) {
       });
     },
   });
+
+  postOnly(app, "/mcp", mcpRoute(door));
 }

@@ -46,3 +46,15 @@ export const hookSchema = {
   params: input({ key }, ["key"]),
   body: { description: "Whatever the service posts" },
 };
+
+export const mcpSchema = {
+  summary: "Call a tool over the Model Context Protocol",
+  description: "Streamable HTTP, with send_notification and create_watch.",
+  security,
+  querystring: input({ key }),
+  body: { type: "object", description: "A JSON-RPC message" },
+  response: {
+    200: { description: "The JSON-RPC answer, as JSON or as an event stream" },
+    "4xx": errorAnswer,
+  },
+};

@@ -13,7 +13,7 @@ import { readStock } from "./readers/stock.js";
 import { readFeed, readReleases } from "./readers/subscription.js";
 import { readBareText, readQuotedText } from "./readers/text.js";
 import { readMovement, readThreshold } from "./readers/threshold.js";
-import { is } from "./terms.js";
+import { find, is } from "./terms.js";
 
 // From the most telling evidence to the least. A reader looks for its words
 // among the `cues`, and may take their subject from anywhere in the `terms`.
@@ -39,7 +39,8 @@ export function readCondition(terms, url) {
   const read = (cues) => {
     for (const reader of READERS) {
       const condition = reader({ cues, terms, url, shape });
-      if (condition) return condition;
+      if (condition)
+        return find(terms, "ensure") ? breachOf(condition) : condition;
     }
     return null;
   };
@@ -53,6 +54,14 @@ export function readCondition(terms, url) {
     read(terms) ??
     unresolved(HINTS.noCondition)
   );
+}
+
+/** "Make sure it says Welcome" asks to hear when it does not. */
+function breachOf(condition) {
+  if (!condition.direction) return condition;
+  const direction =
+    condition.direction === "appears" ? "disappears" : "appears";
+  return { ...condition, direction };
 }
 
 /** What follows each "when" or "if" outranks the small talk around it. */

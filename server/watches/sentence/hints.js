@@ -11,6 +11,8 @@ export const HINTS = {
     'Say what to wait for: “changes”, “says "Add to cart"”, “price drops below 50” or “goes down”.',
   twoConditions: "This names two conditions. Make one watch for each.",
   noText: 'Put the words to look for in quotes, as in “says "Add to cart"”.',
+  noPart: "Name the part, as in “the Opening hours section” or “#status”.",
+  noDirection: "Say whether the text “appears” or “disappears”.",
   noNumber: "Add the number to compare with, as in “below 50”.",
   unclearNumber: (number) =>
     `${number} can be read in more than one way. Write it like 1234 for thousands, or 1.2340 for decimals.`,

@@ -7,7 +7,12 @@ import { readCondition } from "./condition.js";
 import { HINTS } from "./hints.js";
 import { groupSchedules, readInterval } from "./interval.js";
 import { demoteCommands, quoteSpokenText } from "./literals.js";
-import { dropAsides, groupDurations, settleUpAndDown } from "./senses.js";
+import {
+  dropAsides,
+  groupDurations,
+  groupSpokenSelectors,
+  settleUpAndDown,
+} from "./senses.js";
 import { readTarget } from "./target.js";
 import { find, toTerms } from "./terms.js";
 import { tokenise } from "./tokens.js";
@@ -27,6 +32,7 @@ const STEPS = [
   groupAmounts,
   groupSchedules,
   groupDurations,
+  groupSpokenSelectors,
   dropAsides,
   settleUpAndDown,
   demoteCommands,

@@ -7,7 +7,7 @@ const OPENS_CLAUSE =
   "when pronoun be not price page target anything say show change respond";
 const COMPARING = "below above atMost atLeast orLess orMore";
 /** After "shows", these mean that something is described and not quoted. */
-const DESCRIBING = `${COMPARING} feed statusPage outage release change new anything error httpStatus path`;
+const DESCRIBING = `${COMPARING} feed statusPage outage trouble release change new anything error httpStatus path`;
 
 /** "Apple Watch" and "says notify me" hold commands that are plain words there. */
 export function demoteCommands(terms) {
@@ -46,9 +46,10 @@ export function quoteSpokenText(terms) {
     );
     const run = clauseEnd < 0 ? words : words.slice(0, clauseEnd);
     const text = spokenText(run);
-    const isDescribed = is(verb, "show")
-      ? find(run, DESCRIBING)
-      : is(text[0], `${COMPARING} anything`);
+    const isDescribed =
+      is(verb, "show") || /^there/.test(text[0]?.word)
+        ? find(run, DESCRIBING)
+        : is(text[0], `${COMPARING} anything`);
     if (text.length === 0 || isDescribed || find(run, "quote")) return null;
     return { role: "quote", length: run.length, quoted: textOf(text) };
   });

@@ -6,6 +6,8 @@ export const FRAME =
 /** Terms that may stand between a subject and the word that tells its fate. */
 const LINKING = "be helper stay filler not back pronoun to fall rise";
 const UNNAMING = `${LINKING} article place or anything page called new change target`;
+/** As in "the rate shown on" or "the count returned by". */
+const WHERE_FOUND = "publish show appear respond by";
 const KIND_OF_NAME = "part wording field quantity";
 
 export function trim(terms, leading, trailing = leading) {
@@ -41,7 +43,27 @@ export function subjectOf(terms, verb) {
 /** "The price" in "watch the price on example.org and tell me if it changes". */
 export function topicOf(terms) {
   const verb = find(terms, "watch check");
-  return verb ? wordsAfter(terms, verb) : [];
+  if (verb) return wordsAfter(terms, verb);
+  const target = find(terms, "target");
+  const phrase = target ? lastNounPhrase(subjectOf(terms, target)) : [];
+  return find(phrase, "part field price quantity") ? phrase : [];
+}
+
+/** "The Fees section" in "I only care about the Fees section". */
+export function lastNounPhrase(phrase) {
+  if (!find(phrase, "pronoun")) return phrase;
+  const start = phrase.findLastIndex((term) => is(term, "article"));
+  return start < 0
+    ? phrase.filter((term) => is(term, "price stock"))
+    : phrase.slice(start);
+}
+
+/** "That changes" and "it doesn't" wait for the end of something said before. */
+export function awaitsAnEnd(cues) {
+  return (
+    Boolean(find(cues, "not change")) &&
+    cues.every((term) => is(term, `${LINKING} article wording label change`))
+  );
 }
 
 export function isNegated(terms, term) {
@@ -50,29 +72,45 @@ export function isNegated(terms, term) {
     term,
     `${LINKING} target article page respond show`,
   );
-  return links.filter((link) => is(link, "not")).length % 2 === 1;
+  // "Is it still in stock?" waits for the day that it is not.
+  const reverses = (link) =>
+    is(link, "not") || (link.word === "still" && !find(terms, "ensure"));
+  return links.filter(reverses).length % 2 === 1;
 }
 
 /** What a phrase calls a part, field or number; null for "it" or "the page". */
 export function nameIn(phrase) {
   const exact = find(phrase, "css path") ?? find(phrase, "quote");
   if (exact) return exact.quoted ?? exact.text;
-  const words = trim(phrase, `${UNNAMING} ${KIND_OF_NAME}`, UNNAMING);
-  const noun = words.findLastIndex((term) => is(term, "part field"));
+  const words = trim(
+    withoutPageName(phrase),
+    `${UNNAMING} ${KIND_OF_NAME} respond say show`,
+    UNNAMING,
+  );
+  const noun = words.findLastIndex(
+    (term) => is(term, "part field") || term.word === "value",
+  );
   if (noun > 0) return textOf(words.slice(0, noun));
   if (is(words[0], "price")) return "price";
   if (is(words[0], "stock") && !is(words[1], "price")) return "stock";
-  const name = trim(words, "", `${UNNAMING} wording`);
+  const name = trim(words, "", `${UNNAMING} wording ${WHERE_FOUND}`);
   return textOf(name) || titleIn(phrase);
+}
+
+/** "The careers page" names no part, and "the fees on the tuition page" only one. */
+function withoutPageName(phrase) {
+  const words = trim(phrase, "", LINKING);
+  if (!is(words.at(-1), "page")) return phrase;
+  const place = words.findLastIndex((term) => is(term, "place"));
+  return words.slice(0, Math.max(0, place));
 }
 
 /** "Updates" in "the Updates section", though the lexicon knows the word. */
 function titleIn(phrase) {
   const noun = phrase.findLastIndex((term) => is(term, "part field"));
-  const words =
-    noun < 0
-      ? phrase.filter((term) => is(term, "quantity"))
-      : phrase.slice(0, noun);
+  const words = phrase.slice(0, Math.max(0, noun));
   const start = words.findLastIndex((term) => is(term, "article place"));
-  return textOf(words.slice(start + 1)) || null;
+  return (
+    textOf(words.slice(start + 1)) || (find(phrase, "quantity")?.text ?? null)
+  );
 }

@@ -1,5 +1,10 @@
 import { find, is, matchRoles, regroup } from "./terms.js";
 
+const SELECTOR_SIGNS = new Map([
+  ["id", "#"],
+  ["class", "."],
+]);
+
 /** A price "goes down" in another sense than a site does. */
 export function settleUpAndDown(terms) {
   const isNumeric = find(terms, "price quantity");
@@ -22,6 +27,27 @@ export function groupDurations(terms) {
     return run?.[0].word === "for"
       ? { role: "duration", length: run.length }
       : null;
+  });
+}
+
+/** "The element with id total" is `#total`. */
+export function groupSpokenSelectors(terms) {
+  return regroup(terms, (index) => {
+    const run = matchRoles(
+      terms,
+      index,
+      "part|label place article? word equal?",
+    );
+    const sign =
+      run?.[1].word === "with" &&
+      SELECTOR_SIGNS.get(run.findLast((term) => is(term, "word")).word);
+    const name = sign && terms[index + run.length];
+    if (!name) return null;
+    return {
+      role: "css",
+      length: run.length + 1,
+      text: sign + (name.quoted ?? name.text).replace(/^[#.]/, ""),
+    };
   });
 }
 

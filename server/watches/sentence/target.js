@@ -1,4 +1,5 @@
 import { HINTS } from "./hints.js";
+import { FRAME } from "./phrases.js";
 import { find, is, matchRoles, regroup } from "./terms.js";
 
 const FORGES = {
@@ -6,6 +7,7 @@ const FORGES = {
   codeberg: { name: "Codeberg", origin: "https://codeberg.org" },
   github: { name: "GitHub", origin: "https://github.com" },
 };
+const ABOUT_A_REPOSITORY = `${FRAME} repo publish new change anything article place to be helper`;
 const COMPARING = "below above atMost atLeast equal unequal reach cross";
 
 /**
@@ -23,7 +25,14 @@ export function readTarget(terms) {
     const run =
       matchRoles(marked, index, "place article? page place|pause? target") ??
       matchRoles(marked, index, "place? article? target page?");
-    return run && { role: "target", length: run.length };
+    return (
+      run && {
+        role: "target",
+        length: run.length,
+        address: find(run, "target").address,
+        isPlace: is(run[0], "place"),
+      }
+    );
   });
   return { ...resolve(mentions, terms), terms: grouped };
 }
@@ -31,7 +40,9 @@ export function readTarget(terms) {
 /** The terms most surely meant as the address. */
 function findMentions(terms) {
   const isComparison = Boolean(find(terms, COMPARING));
-  const isAboutCode = Boolean(find(terms, "release repository forge"));
+  const isAboutCode =
+    Boolean(find(terms, "release repository forge")) ||
+    terms.every((term) => is(term, ABOUT_A_REPOSITORY));
   const isSure = ({ address }, index) =>
     !address.doubtful && !is(terms[index - 1], "say");
   const isPlaced = (_, index) => !isComparison || is(terms[index - 1], "place");

@@ -1,4 +1,5 @@
 import { LEXICON } from "./lexicon.js";
+import { respell } from "./spelling.js";
 
 const LONGEST_PHRASE_WORDS = 7;
 
@@ -9,6 +10,10 @@ const ROLE_OF_PHRASE = new Map(
       .flatMap(spellOut)
       .map((phrase) => [phrase, role]),
   ),
+);
+
+const KNOWN_WORDS = new Set(
+  [...ROLE_OF_PHRASE.keys()].flatMap((phrase) => phrase.split(" ")),
 );
 
 function spellOut(pattern) {
@@ -37,12 +42,14 @@ function inflect(word) {
 
 /** Groups tokens into the lexicon's phrases. Unknown words keep the role "word". */
 export function toTerms(tokens) {
+  const words = tokens.map(({ text }) => {
+    const word = text.toLowerCase().replace("’", "'");
+    return KNOWN_WORDS.has(word) ? word : respell(word);
+  });
   return regroup(tokens, (index) => {
     const run = tokens.slice(index, index + LONGEST_PHRASE_WORDS);
     for (; run.length > 0; run.pop()) {
-      const word = run
-        .map(({ text }) => text.toLowerCase().replace("’", "'"))
-        .join(" ");
+      const word = words.slice(index, index + run.length).join(" ");
       const role = ROLE_OF_PHRASE.get(word);
       if (role || run.length === 1) {
         return { length: run.length, word, role: role ?? run[0].role };

@@ -37,6 +37,10 @@ const SHAPES = [
   ["word", /^[\p{L}_][\p{L}\p{M}\w]*(?:['’&-][\p{L}\p{M}\d]+)*/u],
   ["word", /^(?:[<>!=]==?|<>|[-=]>)/],
   ["pause", /^(?:[.,;:!?…()[\]{}|–—。，]|-(?![\p{L}]))/u],
+  [
+    "pause",
+    /^[\p{Emoji_Presentation}\p{Emoji_Modifier}]|^.?\p{Variation_Selector}/u,
+  ],
   ["word", /^./u],
 ];
 
@@ -50,7 +54,10 @@ export function tokenise(sentence) {
   while (start < sentence.length) {
     const token = readToken(sentence.slice(start), sentence[start - 1] ?? " ");
     const end = start + token.text.length;
-    tokens.push({ ...token, start, end });
+    // After a digit, a quotation mark without a partner stands for inches.
+    const isStray =
+      /^["“”]$/.test(token.text) && !/\d/.test(sentence[start - 1]);
+    if (!isStray) tokens.push({ ...token, start, end });
     start = sentence[end] === " " ? end + 1 : end;
   }
   return tokens;
@@ -71,9 +78,10 @@ function readLink(rest) {
   const inner = wrapped && readAddress(wrapped.slice(1).join(""));
   const address = inner ?? readAddress(rest);
   if (!address) return null;
+  const text = inner ? wrapped[0] : address.text;
   return {
     role: "address",
-    text: inner ? wrapped[0] : address.text,
+    text: text + (/^['’]s\b/i.exec(rest.slice(text.length))?.[0] ?? ""),
     address,
     otherwise: readShape(address.text).role,
   };

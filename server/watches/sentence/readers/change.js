@@ -3,28 +3,59 @@ import { HINTS, unresolved } from "../hints.js";
 import {
   FRAME,
   isNegated,
+  lastNounPhrase,
   nameIn,
   subjectOf,
   topicOf,
   wordsAfter,
 } from "../phrases.js";
-import { find, is } from "../terms.js";
+import { find, is, textOf } from "../terms.js";
 import { isJson } from "./threshold.js";
 
 const NAMES_NOTHING = `${FRAME} target article place to page pronoun or repository forge filler`;
+const NAMES_A_PART = "css path price stock part field";
+const OPENS_OBJECT = `to place article pause quote ${NAMES_A_PART}`;
+const SAYS_WHEN =
+  /\b(?:(?:next|this|coming)(?: \w+)? (?:hour|day|week|month|year)s?|at night|future|point)$/i;
+const NAMES_ITSELF = /^(?:heading|header|table)$/;
 
 /** `anything changes`, `the Opening hours section changes`, `updates to`. */
 export function readChange(clause) {
   const { cues, terms } = clause;
   const verb = cues.findLast((term) => is(term, "change"));
-  if (!verb) return find(cues, "new anything") ? wholeTarget(clause) : null;
-  if (isNegated(terms, verb)) return unresolved(HINTS.noChange);
+  if (!verb)
+    return find(cues, "new anything publish") ? wholeTarget(clause) : null;
+  if (isNegated(terms, verb) && !find(terms, "ensure"))
+    return unresolved(HINTS.noChange);
   const name =
-    nameIn(subjectOf(terms, verb)) ??
-    nameIn(wordsAfter(terms, verb)) ??
+    whatChanges(terms, verb) ??
     nameIn(topicOf(terms)) ??
     find(terms, "css path")?.text;
-  return name ? part(clause, name) : wholeTarget(clause);
+  if (name) return part(clause, name);
+  const noun = find(cues, "part");
+  if (!noun) return wholeTarget(clause);
+  return NAMES_ITSELF.test(noun.word)
+    ? part(clause, noun.text)
+    : unresolved(HINTS.noPart);
+}
+
+function whatChanges(terms, verb) {
+  const subject = lastNounPhrase(subjectOf(terms, verb));
+  const next = terms[terms.indexOf(verb) + 1];
+  const rest = wordsAfter(terms, verb);
+  const object =
+    is(next, OPENS_OBJECT) && !SAYS_WHEN.test(textOf(rest))
+      ? nameIn(rest)
+      : null;
+  // In "the council updates example.org", the subject is who does it.
+  if (is(next, "article") || (is(next, "target") && !next.isPlace))
+    return object;
+  // In "any small change to the menu", the words before tell its size.
+  const isNoun =
+    is(next, "to") ||
+    subject.some(({ word }) => /^(?:an?|any|some)$/.test(word));
+  if (isNoun && !find(subject, NAMES_A_PART)) return object;
+  return nameIn(subject) ?? object;
 }
 
 /** `watch the price on`, `follow example.org/feed.xml`: no event is named. */
@@ -35,13 +66,13 @@ export function readTopic(clause) {
   const words = terms.filter((term) => !is(term, NAMES_NOTHING));
   if (find(terms, "when") || find(words, "be helper")) return null;
   if (words.length > 0) {
-    const isNamed = find(words, "css path price stock part field");
+    const isNamed = find(words, NAMES_A_PART);
     const name = nameIn(topicOf(terms)) ?? (isNamed && nameIn(words));
     return name ? part(clause, name) : null;
   }
+  if (url && isRepository(url)) return { kind: "releases" };
   if (!find(terms, "watch check alert")) return null;
   if (shape === "health") return { kind: "http_status" };
-  if (url && isRepository(url)) return { kind: "releases" };
   return find(terms, "watch schedule") ? wholeTarget(clause) : null;
 }
 
@@ -53,5 +84,8 @@ function part(clause, name) {
 
 function wholeTarget({ shape, terms }) {
   if (shape === "feed" || shape === "statusPage") return { kind: "feed" };
-  return { kind: find(terms, "repository") ? "releases" : "page_any" };
+  const isShorthand = terms.some((term) => is(term, "target") && !term.address);
+  return {
+    kind: isShorthand || find(terms, "repository") ? "releases" : "page_any",
+  };
 }

@@ -1,4 +1,4 @@
-import { isNegated } from "../phrases.js";
+import { awaitsAnEnd, isNegated } from "../phrases.js";
 import { find, is } from "../terms.js";
 
 /** `is back in stock`, `sells out`, `isn't sold out any more`. */
@@ -8,15 +8,16 @@ export function readStock(clause) {
     is(term, "inStock outOfStock unavailable"),
   );
   if (!state) {
-    const returns = find(cues, "back") && find(terms, "stock outOfStock");
+    const returns = find(cues, "back")
+      ? find(terms, "stock outOfStock")
+      : awaitsAnEnd(cues) && find(terms, "outOfStock");
     return returns ? stock(true) : null;
   }
   if (/ava/.test(state.word) && isAboutTheSite(clause))
     return { kind: "http_status" };
-  const waitsForStock = is(state, "inStock") !== isNegated(terms, state);
-  // "Is it still in stock?" waits for the day that it is not.
-  const asksIfItLasts = cues.some(({ word }) => word === "still");
-  return stock(waitsForStock !== asksIfItLasts);
+  if (/^in \w+ out/.test(state.word))
+    return { ...stock(true), direction: null };
+  return stock(is(state, "inStock") !== isNegated(terms, state));
 }
 
 function stock(isWanted) {

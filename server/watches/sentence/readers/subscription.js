@@ -1,8 +1,11 @@
-import { find } from "../terms.js";
+import { isRepository } from "../../feeds/repositories.js";
+import { find, is } from "../terms.js";
 
 /** `new releases of`, `ships a new version`. */
-export function readReleases({ cues }) {
-  const release = find(cues, "release");
+export function readReleases({ cues, url }) {
+  const isImplied = (term) => is(term, "publish") || term.word === "version";
+  const release =
+    find(cues, "release") ?? (url && isRepository(url) && cues.find(isImplied));
   if (!release || find(cues, "part path field entry")) return null;
   return { kind: "releases" };
 }
@@ -14,6 +17,7 @@ export function readFeed({ cues, shape }) {
     find(cues, "feed statusPage") ||
     (find(cues, "publish") && !find(cues, "word page")) ||
     (find(cues, "entry") && find(cues, "new publish watch appear")) ||
+    (shape === "feed" && find(cues, "new")) ||
     (shape === "statusPage" && find(cues, "outage show publish trouble"));
   return isFeed ? { kind: "feed" } : null;
 }

@@ -1,8 +1,15 @@
 import { HINTS, unresolved } from "../hints.js";
-import { isNegated, subjectOf, trim, wordsAfter } from "../phrases.js";
+import {
+  awaitsAnEnd,
+  isNegated,
+  subjectOf,
+  trim,
+  wordsAfter,
+} from "../phrases.js";
 import { find, is, matchRoles, textOf } from "../terms.js";
 
-const DESCRIBED = "anything new feed release statusPage outage change page";
+const DESCRIBED =
+  "anything new feed release statusPage outage trouble change page";
 
 function pageText(text, disappears) {
   if (!text) return unresolved(HINTS.noText);
@@ -17,7 +24,7 @@ function pageText(text, disappears) {
 export function readQuotedText({ cues, terms }) {
   const verb = find(cues, "vanish") ?? find(cues, "say appear show back");
   const quote = soughtQuote(cues) ?? (verb && soughtQuote(terms));
-  if (!quote) return null;
+  if (!quote) return readEndOfText(cues, terms);
   const index = terms.indexOf(quote);
   if (terms.some((_, at) => matchRoles(terms, at, "quote or quote"))) {
     return unresolved(HINTS.twoConditions);
@@ -27,10 +34,30 @@ export function readQuotedText({ cues, terms }) {
     return pageText(quote.quoted, is(verb, "vanish") !== negated);
   }
   const previous = terms[index - 1];
-  if (is(previous, "unequal")) return pageText(quote.quoted, true);
+  if (find(cues, "fall rise") && !find(cues, "wording label")) return null;
+  if (is(previous, "unequal") || find(cues, "fall"))
+    return pageText(quote.quoted, true);
   if (find(cues, "change") && !isOutcome(terms, index)) return null;
   if (is(terms[index + 1], "part") || is(previous, "part")) return null;
-  return pageText(quote.quoted, Boolean(find(cues, "not unequal")));
+  // In `"Beta" expires`, a verb unknown here tells what becomes of the text.
+  const [fate] = trim(
+    terms.slice(index + 1),
+    "target label wording be helper filler",
+    "",
+  );
+  if (is(fate, "word down")) return unresolved(HINTS.noDirection);
+  return pageText(
+    quote.quoted,
+    Boolean(find(cues, "not unequal")) && !is(previous, "to"),
+  );
+}
+
+/** `It says "Coming soon". Tell me when it doesn't`, or `when that changes`. */
+function readEndOfText(cues, terms) {
+  const quote = terms.find(
+    (term, index) => is(term, "quote") && is(terms[index - 1], "say show"),
+  );
+  return quote && awaitsAnEnd(cues) ? pageText(quote.quoted, true) : null;
 }
 
 function soughtQuote(terms) {
@@ -55,6 +82,8 @@ function isOutcome(terms, index) {
 export function readBareText({ cues, terms }) {
   const verb = find(cues, "vanish appear say show");
   if (!verb) return readVerblessText(cues, terms);
+  // In "customers say example.org is down", it is not the page that speaks.
+  if (matchRoles(terms, terms.indexOf(verb), "say target")) return null;
   const subject = trim(
     subjectOf(terms, verb),
     "or article wording label",
@@ -63,7 +92,7 @@ export function readBareText({ cues, terms }) {
   const object = trim(
     wordsAfter(terms, verb),
     "article wording place filler",
-    "wording label filler",
+    "wording label filler to",
   );
   const words = subject.length > 0 ? subject : object;
   if (is(words[0], DESCRIBED) || is(words.at(-1), `${DESCRIBED} or`))
@@ -86,7 +115,7 @@ function readVerblessText(cues, terms) {
   }
   const noun = find(cues, "wording");
   if (!noun || find(cues, "change")) return null;
-  const words = wordsAfter(terms, noun);
+  const words = trim(wordsAfter(terms, noun), "pause", "filler");
   return words.length > 0
     ? pageText(textOf(words), isNegated(terms, noun))
     : null;

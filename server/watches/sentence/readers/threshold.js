@@ -85,10 +85,20 @@ export function isJson({ terms, shape }) {
 function numberAt(clause, subject) {
   const { terms } = clause;
   const name =
-    find(terms, "css path")?.text ?? subject ?? nameIn(topicOf(terms));
+    find(terms, "css path")?.text ??
+    subject ??
+    nameIn(topicOf(terms)) ??
+    labelledName(terms);
   if (isJson(clause)) return { kind: "json_threshold", jsonPath: name };
   const isUnnamed = /^(?:number|value|amount|figure)$/i.test(name);
   return { kind: "number_threshold", selector: isUnnamed ? null : name };
+}
+
+/** "Temp" in "field temp, below 5", and the price in "price, below 5". */
+function labelledName(terms) {
+  const field = find(terms, "field");
+  if (field) return nameIn(wordsAfter(terms, field));
+  return find(terms, "price") ? "price" : null;
 }
 
 function readLimit(terms, number) {
@@ -128,7 +138,7 @@ function isRelative(terms, number) {
 
 /** "Seats" in "fewer than 5 seats left". */
 function nameAfter(terms, number) {
-  const words = trim(wordsAfter(terms, number), "orLess orMore");
+  const words = trim(wordsAfter(terms, number), "orLess orMore place");
   const end = words.findIndex(
     (term) => !is(term, "word entry error trouble") || term.word === "left",
   );
@@ -139,6 +149,6 @@ function nameAfter(terms, number) {
 /** In "the boots drop below $50" the number is their price, not "boots". */
 function moneyName(name) {
   const namesASum =
-    /\b(?:total|balance|fee|fare|rate|rent|raised|pledged?|donation|jackpot|bid|fund|shipping)s?\b/i;
+    /\b(?:total|balance|fee|fare|rate|rent|raised|pledged?|donation|jackpot|bid|fund|fundraiser|shipping)s?\b/i;
   return namesASum.test(name ?? "") ? name : "price";
 }

@@ -2,6 +2,8 @@
 export const JSON_MAX_DEPTH = 64;
 /** 25 MB of empty objects would take seconds to parse. */
 export const JSON_MAX_CONTAINERS = 1_000_000;
+/** So would one object with millions of fields. */
+export const JSON_OBJECT_MAX_FIELDS = 100_000;
 export const FORM_MAX_FIELDS = 1000;
 
 /** Room for a CI matrix or an alert storm, but not for a runaway loop. */

@@ -35,7 +35,7 @@ export async function intakeRoutes(app) {
     const refused = await door.refuse(request, error);
     if (refused.status === 401) reply.header("www-authenticate", "Bearer");
     // Closing on a client that is still uploading would cost it the answer.
-    if (error.statusCode === 413) reply.removeHeader("connection");
+    if (error.statusCode === 413) reply.header("connection", "keep-alive");
     answerError(refused, request, reply);
     return reply;
   });

@@ -1,5 +1,7 @@
 import assert from "node:assert/strict";
 import { exec } from "node:child_process";
+import { once } from "node:events";
+import { connect } from "node:net";
 import { test } from "node:test";
 import { promisify } from "node:util";
 import { SEND_MAX_BYTES } from "@webhook-inbox/contract/limits";
@@ -104,6 +106,16 @@ test("a client that is still uploading far too much gets to read its 413", async
   ];
   assert.equal((await postRaw(url, log)).status, 413);
   assert.equal((await curl(chunked, log)).status, 413);
+
+  // Like Python's urllib, which writes everything before it reads anything.
+  const socket = connect(new URL(url).port, "127.0.0.1").pause();
+  await promisify(socket.write).call(
+    socket,
+    `POST /send?key=${source.key} HTTP/1.1\r\nHost: localhost\r\nConnection: close\r\nContent-Length: ${log.length}\r\n\r\n${log}`,
+  );
+  const [answer] = await once(socket.resume(), "data");
+  socket.destroy();
+  assert.match(String(answer), /^HTTP\/1.1 413/);
 });
 
 test("a key that is missing, unknown or revoked gets 401, whatever the body", async (t) => {

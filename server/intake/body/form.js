@@ -17,13 +17,21 @@ export function startsLikeForm(text) {
   return FIRST_FIELD.test(text);
 }
 
+/** On bytes, because `replaceAll` takes seconds over millions of matches. */
+function plusesToSpaces(value) {
+  const [plus, space] = Buffer.from("+ ");
+  return Buffer.from(value)
+    .map((byte) => (byte === plus ? space : byte))
+    .toString();
+}
+
 /**
  * `curl -d` encodes nothing. A raw link or space shows that a value was typed
  * by hand, so the link's escapes and the pluses of "C++ build" are kept.
  */
 function decodeValue(value, charset) {
   if (TYPED_LINK.test(value)) return value;
-  const spaced = value.includes(" ") ? value : value.replaceAll("+", " ");
+  const spaced = value.includes(" ") ? value : plusesToSpaces(value);
   try {
     const mayBeTyped = spaced.length <= TYPED_MAX_CHARS;
     return decodeURIComponent(

@@ -37,3 +37,18 @@ test("a webhook may wrap JSON in a multipart form", async () => {
   );
   assert.deepEqual(payload, { msg: "up" });
 });
+
+test("JSON that would take seconds to parse is refused with its limit", async () => {
+  for (const [text, limit] of [
+    ["[".repeat(65), /64 levels/],
+    [`[${"{},".repeat(1_000_000)}1]`, /objects and lists/],
+    [`{${'"a":{"b":1},'.repeat(100_000)}"z":1}`, /fields in one object/],
+  ]) {
+    await assert.rejects(readHook(Buffer.from(text)), limit);
+  }
+});
+
+test("a log that only starts like JSON meets none of its limits", async () => {
+  const log = `[INFO] ${"{ ".repeat(100)}`;
+  assert.equal(await readHook(Buffer.from(log)), log);
+});

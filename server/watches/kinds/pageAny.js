@@ -1,40 +1,96 @@
+import { hash } from "node:crypto";
+import {
+  BODY_MAX_CHARS,
+  TITLE_MAX_CHARS,
+} from "@webhook-inbox/contract/limits";
+import { MINUTE_MS } from "@webhook-inbox/contract/time";
 import { cutText } from "../../policy/text.js";
 import { agreedText } from "../page/agree.js";
 import { compareTexts } from "../page/compare.js";
-import { readPage } from "../page/document.js";
+import { markedText } from "../page/content.js";
+import { contentOf, splitLines, textOf } from "../page/lines.js";
 import { changeMessage } from "../page/message.js";
+import { extentOf } from "../page/walls.js";
+import { readWholePage } from "../page/whole.js";
 
-const readingOf = (text) => ({
-  value: `${text.length} characters`,
-  state: { text },
-  excerpt: cutText(text, 600),
-});
+const EXCERPT_CHARS = 600;
+const OPENING_CHARS = 60;
+const VERSIONS_KEPT = 8;
+const FLAPPING = { visits: 3, withinMs: 60 * MINUTE_MS };
+const grouped = new Intl.NumberFormat("en");
+
+function readingOf(text, { extent, at }, baseline) {
+  const content = textOf(contentOf(splitLines(text)));
+  const id = hash("sha1", content, "base64");
+  const earlier = baseline?.state.versions ?? [];
+  const versions =
+    earlier.at(-1)?.id === id
+      ? earlier
+      : [...earlier, { id, at }].slice(-VERSIONS_KEPT);
+  const excerpt = cutText(content, EXCERPT_CHARS);
+  return {
+    value: `${cutText(excerpt.split("\n")[0], OPENING_CHARS)} (${grouped.format(content.length)} characters)`,
+    state: { text, extent, at, versions },
+    excerpt,
+  };
+}
+
+function isFlapping({ versions, at: now }) {
+  const visits = versions.filter(
+    ({ id, at }) => id === versions.at(-1).id && now - at <= FLAPPING.withinMs,
+  );
+  return visits.length >= FLAPPING.visits;
+}
+
+function messageOf(diff, { state }, { targetUrl, everyChange }) {
+  const { title, body } = changeMessage(diff);
+  const { host } = new URL(targetUrl);
+  // Under one title, further switches merge into one card and none is lost.
+  const switching = cutText(
+    `${host} keeps switching between versions`,
+    TITLE_MAX_CHARS,
+  );
+  return {
+    title: isFlapping(state) && !everyChange ? switching : title,
+    body: cutText(`${body}\n\n${state.extent.title || host}`, BODY_MAX_CHARS),
+    url: targetUrl,
+  };
+}
 
 export const pageAny = {
   version: 1,
   label: "Any change on a page",
   confirms: true,
-  describe: () => "Anything in the page’s content changes",
-  read(response) {
-    const { page, unreadable } = readPage(response);
-    return unreadable ?? readingOf(page.text);
-  },
-  agree(baseline, first, second, watch) {
-    const text = agreedText(
-      baseline.state.text,
-      first.state.text,
-      second.state.text,
-      watch,
+
+  describe: ({ everyChange }) =>
+    everyChange
+      ? "Any visible text changes"
+      : "Anything in the page’s content changes",
+
+  read(response, watch, baseline) {
+    const { page, unreadable } = readWholePage(response, baseline);
+    return (
+      unreadable ??
+      readingOf(
+        markedText(page),
+        { extent: extentOf(page), at: response.at },
+        baseline,
+      )
     );
-    return text === null ? null : readingOf(text);
   },
+
+  agree(baseline, first, second, watch) {
+    const texts = [baseline, first, second].map(({ state }) => state.text);
+    const text = agreedText(...texts, watch);
+    if (text === second.state.text) return second;
+    return text === null ? null : readingOf(text, second.state, baseline);
+  },
+
   compare(baseline, reading, watch) {
     const result = compareTexts(baseline.state.text, reading.state.text, watch);
     return {
       ...result,
-      message: result.changed
-        ? { ...changeMessage(result.diff), url: watch.targetUrl }
-        : null,
+      message: result.changed ? messageOf(result.diff, reading, watch) : null,
     };
   },
 };

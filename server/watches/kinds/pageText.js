@@ -1,39 +1,73 @@
-import { cutText } from "../../policy/text.js";
-import { readPage } from "../page/document.js";
+import { cutText, oneLine } from "../../policy/text.js";
+import { searchPage } from "../page/search.js";
 import { foldPageText } from "../page/text.js";
+import { extentOf } from "../page/walls.js";
+import { readWholePage } from "../page/whole.js";
+
+const EXCERPT_CHARS = 300;
+const QUOTED_CHARS = 100;
+const AWAITED = { appears: "present", disappears: "absent" };
+const ALREADY = {
+  appears:
+    "The text is already on the page. You will be told when it goes and comes back.",
+  disappears:
+    "The text is already absent. If your browser shows it, a script adds it, and a watch does not run scripts.",
+};
+
+function readingOf({ isPresent, excerpt }, page, watch) {
+  const value = isPresent ? "present" : "absent";
+  const warnings =
+    value === AWAITED[watch.direction] ? [ALREADY[watch.direction]] : [];
+  if (!isPresent && excerpt) {
+    warnings.push(
+      "The page has the text only inside a longer word or after “not”, which does not count.",
+    );
+  }
+  return {
+    value,
+    state: { context: isPresent ? excerpt : null, extent: extentOf(page) },
+    excerpt: excerpt ?? oneLine(cutText(page.text, EXCERPT_CHARS)),
+    warnings,
+  };
+}
 
 export const pageText = {
   version: 1,
   label: "Text on a page",
   confirms: true,
+
   describe: ({ text, direction }) => `“${text}” ${direction}`,
-  read(response, watch) {
-    const { page, unreadable } = readPage(response);
-    if (unreadable) return unreadable;
-    const isPresent = foldPageText(page.text).includes(
-      foldPageText(watch.text),
+
+  read(response, watch, baseline) {
+    const { page, unreadable, notice } = readWholePage(response, baseline);
+    if (page) return readingOf(searchPage(page, watch.text), page, watch);
+    // Someone who waits for "down for maintenance" to go is watching the notice itself.
+    if (!notice || !foldPageText(notice).includes(foldPageText(watch.text)))
+      return unreadable;
+    return readingOf(
+      { isPresent: true, excerpt: notice },
+      { title: "", text: notice },
+      watch,
     );
-    return {
-      value: isPresent ? "present" : "absent",
-      state: {},
-      excerpt: cutText(page.text, 300),
-    };
   },
+
   agree: (baseline, first, second) =>
     first.value === second.value ? second : null,
+
   compare(baseline, reading, watch) {
-    const changed = baseline.value !== reading.value;
+    if (baseline.value === reading.value)
+      return { changed: false, message: null };
     const appeared = reading.value === "present";
-    if (!changed || appeared !== (watch.direction === "appears"))
-      return { changed, message: null };
-    const title = `“${cutText(watch.text, 80)}” ${appeared ? "appeared" : "disappeared"}`;
+    const { context } = (appeared ? reading : baseline).state;
+    const message = {
+      title: `“${cutText(watch.text, QUOTED_CHARS)}” ${appeared ? "appeared" : "disappeared"}`,
+      body: `${baseline.value} → ${reading.value} on ${new URL(watch.targetUrl).host}\n${appeared ? "Now" : "Was"}: ${context}`,
+      url: watch.targetUrl,
+    };
     return {
-      changed,
-      message: {
-        title,
-        body: `${baseline.value} → ${reading.value}`,
-        url: watch.targetUrl,
-      },
+      changed: true,
+      message: reading.value === AWAITED[watch.direction] ? message : null,
+      diff: [{ op: appeared ? "added" : "removed", text: watch.text }],
     };
   },
 };

@@ -2,10 +2,17 @@ import { STATUS_CODES } from "node:http";
 import { Document, Element, Text } from "domhandler";
 import { appendChild, findOne, textContent } from "domutils";
 import { oneLine } from "../../policy/text.js";
+import { webLink } from "../feeds/links.js";
 import { decodeBody } from "./decode.js";
 import { parseHtml } from "./parse.js";
+import { regionsOf } from "./regions.js";
 import { textBlocks } from "./text.js";
-import { findWall } from "./walls.js";
+import { findWall, isShell } from "./walls.js";
+
+const STUB_MAX_CHARS = 300;
+const PROMPT_REFRESH =
+  /^\s*\d(?:\.\d*)?\s*[;,]\s*(?:url\s*=\s*)?["']?([^"']+)/i;
+const PLAIN_TYPE = /json|text\/(?:plain|csv|markdown)/i;
 
 const cannotRead = (error) => ({ unreadable: { error } });
 
@@ -19,10 +26,25 @@ function plainTextTree(source) {
   return root;
 }
 
+/** Where a page that only forwards the browser leads. */
+function forwardingAddress({ root, text, url }) {
+  if (text.length > STUB_MAX_CHARS) return null;
+  const refresh = findOne(
+    ({ attribs, parent }) =>
+      /^refresh$/i.test(attribs["http-equiv"]) && parent.name !== "noscript",
+    root.children,
+  );
+  const target = webLink(
+    PROMPT_REFRESH.exec(oneLine(refresh?.attribs.content ?? ""))?.[1],
+    url,
+  );
+  return target === url ? null : target;
+}
+
 /**
  * Gives `{page}`, or `{unreadable}`: a reading (`{error}` or `{follow}`) for a
  * kind to return as it is. A page that needs scripts also comes as `shell`,
- * since its metadata may still serve.
+ * since its metadata may still serve, and a wall comes with its `notice`.
  */
 export function readPage(response) {
   const { status, url, headers } = response;
@@ -31,10 +53,10 @@ export function readPage(response) {
     return cannotRead(`The site answered ${answer}.`);
   }
   const source = decodeBody(response);
-  if (source.slice(0, 1024).includes("\0")) {
+  if (source.startsWith("%PDF-") || source.slice(0, 1024).includes("\0")) {
     return cannotRead("This address is a file, not a page with text.");
   }
-  const isPlain = /json|text\/plain/.test(headers["content-type"]);
+  const isPlain = PLAIN_TYPE.test(headers["content-type"]);
   const root = isPlain ? plainTextTree(source) : parseHtml(source);
   if (!root) return cannotRead("The page is nested too deeply to read.");
 
@@ -44,14 +66,21 @@ export function readPage(response) {
     url,
     root,
     blocks,
+    regions: regionsOf(root, blocks),
     text: blocks.map((block) => block.text).join("\n"),
     title: oneLine(textContent(first("title") ?? [])),
     lang: first("html")?.attribs.lang ?? null,
   };
-  const wall = findWall(page);
-  if (wall) return cannotRead(wall);
-  if (blocks.length === 0) {
-    return { ...cannotRead("The page needs scripts."), shell: page };
+  const follow = forwardingAddress(page);
+  if (follow) return { unreadable: { follow } };
+  const wall = !(isPlain && /^\s*[[{]/.test(source)) && findWall(page);
+  if (wall) return { ...cannotRead(wall.error), notice: wall.notice };
+  if (isShell(page)) {
+    const error =
+      "The page needs scripts to show its text, and a watch does not run them.";
+    return { ...cannotRead(error), shell: page };
   }
-  return { page };
+  return blocks.length > 0
+    ? { page }
+    : { ...cannotRead("The page has no text."), shell: page };
 }

@@ -14,6 +14,8 @@ const INVISIBLE_CHARACTERS =
   // eslint-disable-next-line no-control-regex -- finding them is the point
   /[\0-\x08\x0e-\x1f\x7f-\x9f\xad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 const UNTIDY_SPACE = /\s{2,}|[^\S ]/g;
+const NOT_SPACE = /\S/;
+const NOT_SEPARATOR = /[^\s|·•,/›»>-]/;
 
 function tidy(text) {
   return text
@@ -23,34 +25,67 @@ function tidy(text) {
     .trim();
 }
 
+function linkTexts(links, whole) {
+  const texts = links.length > 1 ? links.map(tidy).filter(Boolean) : [];
+  return texts.length > 1 ? texts : [whole];
+}
+
 /**
- * The visible text under a node as `[{text, element}]`: one block for each
- * paragraph, heading, cell or line, with the nearest element that holds it.
+ * The visible text under a node as `[{text, element, links}]`: one block for
+ * each paragraph, heading, cell or line, with the nearest element that holds
+ * it. `links` has the text of each link when the block has no other words.
+ * `joint` goes wherever an inline tag divides the text.
  */
-export function textBlocks(root) {
+export function textBlocks(root, joint = "") {
   const blocks = [];
   let pending = "";
+  let links = [];
+  let hasOwnWords = false;
 
   function endBlock(element) {
-    const text = pending && tidy(pending);
-    if (text) blocks.push({ text, element });
-    pending = "";
+    if (!pending) return;
+    const text = tidy(pending);
+    if (text) {
+      blocks.push({
+        text,
+        element,
+        links: hasOwnWords ? null : linkTexts(links, text),
+      });
+    }
+    [pending, links, hasOwnWords] = ["", [], false];
   }
 
-  function visit(node, holder) {
-    if (node.type === "text") pending += node.data;
+  function write(data, holder, inLink) {
+    if (holder.name === "pre" && data.includes("\n")) {
+      for (const [index, line] of data.split("\n").entries()) {
+        if (index > 0) endBlock(holder);
+        write(line, holder, inLink);
+      }
+    } else if (pending || NOT_SPACE.test(data)) {
+      pending += data + joint;
+      if (inLink) links.push((links.pop() ?? "") + data);
+      else hasOwnWords ||= NOT_SEPARATOR.test(data);
+    }
+  }
+
+  function visit(node, holder, inLink) {
+    if (node.type === "text") write(node.data, holder, inLink);
     if (!node.attribs || isHidden(node)) return;
     const isButton =
       node.name === "input" && BUTTON_INPUT.test(node.attribs.type);
     const isBlock = isButton || BLOCK_TAGS.has(node.name);
+    const opensLink = node.name === "a" && !inLink;
     if (isBlock) endBlock(holder);
-    if (isButton) pending = node.attribs.value ?? "";
-    for (const child of node.children) visit(child, isBlock ? node : holder);
+    if (isButton) write(node.attribs.value ?? "", node, inLink);
+    if (opensLink) links.push("");
+    for (const child of node.children) {
+      visit(child, isBlock ? node : holder, inLink || opensLink);
+    }
     if (isBlock) endBlock(node);
   }
 
   for (const node of root.type === "root" ? root.children : [root]) {
-    visit(node, root);
+    visit(node, root, false);
   }
   endBlock(root);
   return blocks;

@@ -1,24 +1,107 @@
-const NOTICE_MAX_CHARS = 1500;
+import { existsOne } from "domutils";
+import { cutText, oneLine } from "../../policy/text.js";
+import { finderOf } from "./patterns.js";
+import { BOT_CHECK, WALL_SIGNS } from "./wallSigns.js";
 
-const WALLS = [
-  [
-    /^(?:access denied|just a moment|attention required|(?:403 )?forbidden)/i,
-    "The site answered with a bot check or an access block instead of the page.",
-  ],
-  [
-    /^(?:oops|something went wrong|(?:404 |page )not found|50\d )/i,
-    "The site answered with an error page.",
-  ],
-  [
-    /maintenance in progress|(?:under|down for) maintenance/i,
-    "The site is showing a maintenance notice instead of the page.",
-  ],
-];
+const NOTICE_MAX_CHARS = 1200;
+const TERSE_MAX_CHARS = 300;
+const TERSE_MAX_LINES = 3;
+const HEADLINE_MAX_CHARS = 200;
+const SHELL_MAX_CHARS = 200;
+const QUOTED_CHARS = 100;
+const COLLAPSE = { fromChars: 3000, toChars: 300 };
 
-/** Why this is a stand-in for the page that was asked for, or null. */
-export function findWall({ title, blocks, text }) {
-  if (text.length > NOTICE_MAX_CHARS) return null;
-  const headlines = [title, blocks[0]?.text ?? ""];
-  const wall = WALLS.find(([sign]) => headlines.some((h) => sign.test(h)));
-  return wall?.[1] ?? null;
+const ASKS_FOR_SCRIPTS =
+  finderOf(`(?:enable|requires?|needs?|turn on|without|activer|activez|aktivieren?|activa|habilita) (?:\\S+ )?javascript,
+  javascript (?:\\S+ ){0,3}(?:required|disabled|enabled|désactivé|aktivieren|deaktiviert)`);
+const LOADING =
+  /^(?:loading|please wait|redirecting|chargement|wird geladen|lädt|cargando|caricamento|carregando|загрузка|加载中)(?: \S+){0,2}[.…\s]*$/i;
+const APP_ROOT = /^(?:root|app|_+(?:next|nuxt|gatsby)|app-root)$/;
+
+const lengthOf = (blocks) =>
+  blocks.reduce((sum, { text }) => sum + text.length, 0);
+const quote = (text) => `It reads “${oneLine(cutText(text, QUOTED_CHARS))}”.`;
+
+/** A notice may come inside the site's usual menus and footer. */
+function ownBlocks(page) {
+  return page.blocks.filter(({ element }) =>
+    ["main", "page"].includes(page.regions.get(element)),
+  );
+}
+
+/**
+ * `{error, notice}` when this is a stand-in for the page that was asked for.
+ * A long page is never one, so an article about errors stays readable.
+ */
+export function findWall(page) {
+  const own = ownBlocks(page);
+  if (lengthOf(own) > NOTICE_MAX_CHARS) return null;
+  const blocks = own.filter(
+    ({ links, element }) => !links && element.name !== "button",
+  );
+  const heading = blocks.find(({ element }) => /^h[1-3]$/.test(element.name));
+  const headlines = [(heading ?? blocks[0])?.text ?? "", page.title];
+  const lines = blocks.map((block) => block.text);
+  const isTerse =
+    own.length <= TERSE_MAX_LINES && lengthOf(own) <= TERSE_MAX_CHARS;
+
+  for (const sign of WALL_SIGNS) {
+    const { error, phrase, headline } = sign;
+    // Under a heading of its own, a page may be reporting an outage. Only a bot check tells there.
+    const suspects =
+      (isTerse && !heading) ||
+      (sign === BOT_CHECK && lengthOf(own) <= TERSE_MAX_CHARS)
+        ? lines
+        : [];
+    const notice = [...headlines, ...suspects].find(
+      (text, at) =>
+        text.length <= HEADLINE_MAX_CHARS &&
+        (phrase.test(text) || (at < headlines.length && headline.test(text))),
+    );
+    if (notice) return { error: `${error} ${quote(notice)}`, notice };
+  }
+  return null;
+}
+
+/** Whether the page is a frame that scripts have yet to fill. */
+export function isShell(page) {
+  const blocks = ownBlocks(page);
+  if (lengthOf(blocks) > SHELL_MAX_CHARS) return false;
+  const isWaiting = ({ text }) =>
+    LOADING.test(text) || ASKS_FOR_SCRIPTS.test(text);
+  const said = blocks.filter(
+    (block) => !isWaiting(block) && !block.links && block.element.name !== "h1",
+  );
+  if (said.length > 0) return false;
+  if (blocks.some(isWaiting)) return true;
+  const has = (test) => existsOne(test, page.root.children);
+  if (page.blocks.length === 0) return has(({ name }) => name === "script");
+  return has(
+    ({ name, attribs, children }) =>
+      (name === "main" || APP_ROOT.test(attribs.id ?? name)) &&
+      children.every(
+        (child) =>
+          !child.attribs && !(child.type === "text" && child.data.trim()),
+      ),
+  );
+}
+
+/** What a baseline keeps for `findCollapse`. */
+export const extentOf = ({ title, text }) => ({
+  title: cutText(title, HEADLINE_MAX_CHARS),
+  chars: text.length,
+});
+
+/** A wall in words that no sign knows: a long page became a few words under another title. */
+export function findCollapse(page, before) {
+  const now = extentOf(page);
+  const hasCollapsed =
+    before?.chars >= COLLAPSE.fromChars &&
+    now.chars <= COLLAPSE.toChars &&
+    now.title !== before.title;
+  return hasCollapsed
+    ? {
+        error: `The site answered with an almost empty page. ${quote(page.text)}`,
+      }
+    : null;
 }

@@ -1,0 +1,69 @@
+import { EDGE, finderOf, wordsOf } from "../patterns.js";
+import {
+  DURATION_PART,
+  LEAD_IN,
+  MOMENT,
+  TIME_AGO,
+  TIME_OF_DAY,
+} from "./calendar.js";
+
+const RECENTLY =
+  wordsOf(`just now, moments ago, today, yesterday, last (?:week|month|year),
+  à l.instant, aujourd.hui, hier, gerade eben, heute, gestern, hoy, ayer, oggi, ieri,
+  hoje, ontem, vandaag, gisteren, dzisiaj, wczoraj, только что, сегодня, вчера, 刚刚, 昨天`);
+const SETS_A_LIMIT = /(?:than|least|most|to|als|mindestens|en az) $/i;
+
+// These labels say when the page was made, so a date alone is noise too.
+const NOW =
+  wordsOf(`(?:current|server|local|system) (?:date and time|time|date), today is,
+  today.s date(?: is)?, (?:the )?time (?:now is|is now|now), it is (?:now|currently),
+  generated, rendered, retrieved, accessed, printed, cached, last (?:checked|refreshed|polled),
+  generiert, abgerufen, aktuelle (?:uhr)?zeit, serverzeit, générée?, nous sommes,
+  heure actuelle, generad[oa], hora actual, generat[oa], текущее время, 当前时间`);
+// These also date a document, so they need a time of day.
+const FRESHNESS =
+  wordsOf(`as (?:of|at), updated?, refreshed, checked, last (?:check|sync|modified),
+  synced, timestamp, stand, aktualisiert, aktualisierung, mise? à jour, actualisée?,
+  actualizad[oa], actualización, aggiornat[oa], aggiornamento, atualizad[oa], bijgewerkt,
+  aktualizacja, stan na, uppdaterad, обновлено, по состоянию на, 更新时间, 更新時間, 更新`);
+const ANNOUNCES =
+  finderOf(`will, shall, effective, takes? effect, next, deadline, scheduled,
+  (?:closed?|closes|opens?|cancell?ed|suspended|valid|applies|available) as, must,
+  nächste, prochaine, próxima`);
+const HAS_TIME = new RegExp(TIME_OF_DAY, "i");
+
+const TICKING = String.raw`(?:(?:${DURATION_PART})?\d\d?:\d\d:\d\d|(?=\d)(?:${DURATION_PART}){2,4})`;
+const ENDS_IN =
+  wordsOf(`(?:ends|expires|starts|closes|refresh(?:es|ing)?) in, order within,
+  time (?:left|remaining), endet in, termine dans, termina en, uptime, up for`);
+const YEAR = String.raw`(?:19|20)\d\d`;
+const YEARS = `${EDGE}${YEAR}(?: ?[-–—] ?(?:${YEAR}|\\d\\d))?${EDGE}`;
+
+export const TIME_RULES = [
+  {
+    reason: "Relative time",
+    pattern: `(${TIME_AGO}|${RECENTLY})`,
+    applies: ({ lead }) => !SETS_A_LIMIT.test(lead),
+  },
+  {
+    reason: "Clock",
+    pattern: `${NOW}(?: is)?${LEAD_IN}(${MOMENT})`,
+    applies: ({ around }) => !ANNOUNCES.test(around),
+  },
+  {
+    reason: "Clock",
+    pattern: `${FRESHNESS}${LEAD_IN}(${MOMENT})`,
+    applies: ({ span, around }) =>
+      HAS_TIME.test(span) && !ANNOUNCES.test(around),
+  },
+  { reason: "Countdown", pattern: `${ENDS_IN}:? (${TICKING})` },
+  { reason: "Countdown", pattern: `${EDGE}(${TICKING}) ?(?:left|remaining)` },
+  {
+    reason: "Copyright year",
+    pattern: String.raw`(?:(?:©|copyright(?= ©)|^copyright(?! act| law))[^\d.]{0,40}\.? ?|copyright (?:\(c\) )?|\(c\) ?)(${YEARS})`,
+  },
+  {
+    reason: "Copyright year",
+    pattern: String.raw`(${YEARS})\D{0,40}(?:©|all rights reserved|tous droits|alle rechte|todos los derechos)`,
+  },
+];

@@ -1,0 +1,46 @@
+import { EDGE, finderOf, wordsOf } from "../patterns.js";
+
+const LABEL =
+  wordsOf(`(?:request|session|trace|ray|correlation|visitor|consent|client|instance|debug)[ _-]?id,
+  (?:csrf|xsrf)(?:[ _-]token)?, nonce, served (?:by|from), your ip(?: address)?(?: is)?,
+  votre (?:adresse )?ip, ihre ip(?:-adresse)?`);
+const LOOSE_LABEL = wordsOf(
+  "token, session, build, ref, reference, etag, cache",
+);
+const MACHINE = wordsOf("server, serveur, host, node, pod");
+const HAS_DIGIT = /\d/;
+const SCRAMBLED = /\d[a-z]+\d|[a-z]\d+[a-z]/i;
+// Someone may be watching for exactly these.
+const PUBLISHED =
+  finderOf(`sha-?\\d*(?:sum)?, md5, checksum, digest, hash, fingerprint, commit,
+  key, address, wallet, iban, account, code, coupon, voucher, serial, version, tracking, model`);
+
+const looksRandom = ({ span, lead }) =>
+  SCRAMBLED.test(span) && !PUBLISHED.test(lead);
+
+export const TOKEN_RULES = [
+  ...[
+    {
+      pattern: String.raw`${EDGE}([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})`,
+      applies: ({ lead }) => !PUBLISHED.test(lead),
+    },
+    {
+      pattern: String.raw`${LABEL}[ :=#|]{1,4}([\w.:+/=-]{3,200})`,
+      applies: ({ span }) => HAS_DIGIT.test(span),
+    },
+    {
+      pattern: String.raw`${LOOSE_LABEL}[ :=#|]{1,4}([\w+/=-]{7,200})(?![.\w]\w)`,
+      applies: looksRandom,
+    },
+    { pattern: String.raw`^${MACHINE}:? ([a-z][a-z-]{1,30}\d[\w-]{0,30})$` },
+    {
+      pattern: String.raw`^([\da-z]{20,200})$`,
+      applies: (found) => looksRandom(found) && !PUBLISHED.test(found.above),
+    },
+  ].map((rule) => ({ ...rule, reason: "Token" })),
+  {
+    reason: "Render time",
+    pattern: String.raw`${wordsOf(`(?:generated|rendered|page (?:loaded|created|served|processed)|executed) in,
+      (?:load|render|generation|execution) time, générée? en, generiert in, generad[oa] en`)}:? (\d[\d.,]{0,20} ?(?:ms|s|se[ckg][a-z]{0,6})${EDGE}(?:\D{1,10}\d{1,5} queries)?)`,
+  },
+];

@@ -25,6 +25,7 @@ export const SOURCE_NAME_MAX_CHARS = 40;
 export const SOURCES_MAX = 2000;
 export const RULES_MAX = 50;
 export const RULE_CONDITIONS_MAX = 10;
+export const RULE_FIELD_MAX_CHARS = 200;
 export const RULE_VALUE_MAX_CHARS = 500;
 export const PREVIEW_SENDS = 50;
 export const PREVIEW_PAYLOAD_MAX_BYTES = 64 * KB;

@@ -2,6 +2,7 @@ import { ACTIVITY_OUTCOMES, RULE_OPS, SOURCE_KINDS } from "../enums.js";
 import {
   RULES_MAX,
   RULE_CONDITIONS_MAX,
+  RULE_FIELD_MAX_CHARS,
   RULE_VALUE_MAX_CHARS,
   SOURCE_NAME_MAX_CHARS,
 } from "../limits.js";
@@ -27,7 +28,7 @@ const condition = input(
   {
     field: {
       ...text,
-      maxLength: 200,
+      maxLength: RULE_FIELD_MAX_CHARS,
       pattern: "^(title|body|url|critical|event|payload\\..+)$",
       description: "title, body, url, critical, event or payload.PATH",
     },
@@ -118,6 +119,8 @@ export const activity = output({
   keyPrefix: text,
 });
 
+export const ruleField = output({ field: text, examples: listOf(text) });
+
 export const previewRequest = input({ rules }, ["rules"]);
 
 const treatment = orNull(
@@ -140,6 +143,8 @@ export const preview = output({
       tooLarge: flag,
       before: treatment,
       after: treatment,
+      // Places in the given rules, from 0. The first is the one that decides.
+      matchingRules: listOf(integer),
     }),
   ),
 });

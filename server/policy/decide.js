@@ -17,9 +17,8 @@ function explain(sender, rule) {
   return reach ? sentence : `${sentence} ${byDefault}`;
 }
 
-/** What the owner's rules make of a send, whatever the time. */
-export function applyRules(sender, { message, payload }) {
-  const rule = sender.findRule?.(message, payload);
+/** What `rule`, or else the sender's own choices, make of a message at any time. */
+export function applyRule(sender, message, rule) {
   return {
     discard: rule?.effects.discard ?? false,
     reach: rule?.effects.reach ?? sender.reach,
@@ -36,7 +35,7 @@ export function applyRules(sender, { message, payload }) {
  * `sender` is `{reach, findRule?, destinationIds?, mutedUntil?, why?}`.
  */
 export function decide(sender, send, quiet, now) {
-  const ruled = applyRules(sender, send);
+  const ruled = applyRule(sender, send.message, sender.findRule?.(send));
   if (ruled.discard || ruled.reach === "silent") return ruled;
   if (sender.mutedUntil > now) {
     return {

@@ -1,13 +1,10 @@
-import { RE2JS } from "re2js";
-import { invalid } from "../platform/errors.js";
-import { fieldReader, toNumber } from "./ruleFields.js";
-import { cutText, foldText } from "./text.js";
+import { createPatternSet } from "./patterns.js";
+import { fieldReader, foldForRules, toNumber } from "./ruleFields.js";
+import { cleanText, cutText } from "./text.js";
 
-/** Matching costs the text's length times a pattern's compiled size. */
-const PATTERNS_MAX_SIZE = 5000;
 const QUOTED_VALUE_MAX_CHARS = 60;
 
-const OP_WORDS = {
+export const OP_WORDS = {
   contains: "contains",
   notContains: "does not contain",
   equals: "is",
@@ -17,21 +14,21 @@ const OP_WORDS = {
   lt: "is below",
 };
 
-const compilePattern = (value) =>
-  RE2JS.compile(String(value), RE2JS.CASE_INSENSITIVE);
-
-function compileTest({ op, value }) {
+function compileTest({ op, value: written }, patterns) {
   if (op === "matches") {
-    const pattern = compilePattern(value);
-    return ({ text }) => pattern.test(text);
+    const number = patterns.add(String(written));
+    return (forms) =>
+      (forms.matched ??= patterns.match(forms.text)).includes(number);
   }
-  const wanted = foldText(String(value));
-  const bound = toNumber(value);
+  const wanted = foldForRules(String(written));
+  const bound = toNumber(written);
+  // The number 1.5 is "1.50", but the version "1.5" is not.
+  const equals = ({ folded, value }) => folded === wanted || value === bound;
   return {
     contains: ({ folded }) => folded.includes(wanted),
     notContains: ({ folded }) => !folded.includes(wanted),
-    equals: ({ folded }) => folded === wanted,
-    notEquals: ({ folded }) => folded !== wanted,
+    equals,
+    notEquals: (forms) => !equals(forms),
     gt: ({ folded }) => toNumber(folded) > bound,
     lt: ({ folded }) => toNumber(folded) < bound,
   }[op];
@@ -42,64 +39,44 @@ function nameRule({ when }, index) {
     ({ field, op, value }) =>
       `${field} ${OP_WORDS[op]} ${cutText(String(value), QUOTED_VALUE_MAX_CHARS) || "empty"}`,
   );
-  return `Rule ${index + 1} (${conditions.join(" and ") || "always"})`;
+  // The name is stored with each card, and PostgreSQL refuses a NUL.
+  return cleanText(
+    `Rule ${index + 1} (${conditions.join(" and ") || "always"})`,
+  );
 }
 
-/** A function from a send to the first rule that holds for it, if any. */
+/**
+ * Prepares a source's rules for many sends. `first(send)` gives the rule that
+ * decides a send, if any, and `all(send)` every rule that holds for it.
+ */
 export function compileRules(rules) {
-  const compiled = rules
-    .map((rule, index) => ({
-      enabled: rule.enabled !== false,
-      name: nameRule(rule, index),
-      effects: rule.then,
-      conditions: rule.when.map((condition) => ({
-        field: condition.field,
-        test: compileTest(condition),
-      })),
-    }))
-    .filter((rule) => rule.enabled);
+  const enabled = rules
+    .map((rule, index) => ({ ...rule, index }))
+    .filter((rule) => rule.enabled !== false);
+  const fields = [
+    ...new Set(enabled.flatMap(({ when }) => when.map(({ field }) => field))),
+  ];
+  const readers = fields.map(fieldReader);
+  const patterns = fields.map(() => createPatternSet(fields.length));
+  const compiled = enabled.map((rule) => ({
+    index: rule.index,
+    name: nameRule(rule, rule.index),
+    effects: rule.then,
+    conditions: rule.when.map((condition) => {
+      const slot = fields.indexOf(condition.field);
+      return { slot, test: compileTest(condition, patterns[slot]) };
+    }),
+  }));
 
-  return (message, payload) => {
-    const read = fieldReader(message, payload);
-    const holds = ({ field, test }) => test(read(field));
-    return compiled.find((rule) => rule.conditions.every(holds));
-  };
-}
-
-/** Refuses rules that fit the schema but could never do what their author means. */
-export function checkRules(rules) {
-  let patternsSize = 0;
-
-  function faultOf({ field, op, value }) {
-    const text = foldText(String(value));
-    if (op === "gt" || op === "lt") {
-      return Number.isFinite(toNumber(value))
-        ? null
-        : `"${OP_WORDS[op]}" needs a number, such as 90 or 0.5`;
-    }
-    if (field === "critical" && text !== "true" && text !== "false")
-      return "critical is either true or false";
-    if (!text && op !== "equals" && op !== "notEquals")
-      return `"${OP_WORDS[op]}" needs some text`;
-    if (op !== "matches") return null;
-    try {
-      patternsSize += compilePattern(value).programSize();
-    } catch (error) {
-      return `the pattern cannot be used (${error.message})`;
-    }
-    return patternsSize > PATTERNS_MAX_SIZE
-      ? "this pattern makes the source's patterns too large; use smaller repeat counts"
-      : null;
+  function holdsFor(send) {
+    const known = [];
+    const holds = ({ slot, test }) =>
+      test((known[slot] ??= readers[slot](send)));
+    return (rule) => rule.conditions.every(holds);
   }
 
-  rules.forEach((rule, index) => {
-    rule.when.forEach((condition, place) => {
-      const fault = faultOf(condition);
-      if (fault)
-        throw invalid(
-          `Rule ${index + 1}: ${fault}.`,
-          `rules[${index}].when[${place}].value`,
-        );
-    });
-  });
+  return {
+    first: (send) => compiled.find(holdsFor(send)),
+    all: (send) => compiled.filter(holdsFor(send)),
+  };
 }

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from "@webhook-inbox/contract/time";
 import { toJson } from "../platform/database/rows.js";
 import { invalid } from "../platform/errors.js";
-import { checkRules } from "../policy/rules.js";
+import { checkRules } from "../policy/checkRules.js";
 import { cleanText, oneLine } from "../policy/text.js";
 
 function destinationLists({ destinationIds, rules = [] }) {

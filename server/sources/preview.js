@@ -1,8 +1,19 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
 import { isDeepStrictEqual } from "node:util";
-import { applyRules } from "../policy/decide.js";
-import { checkRules } from "../policy/rules.js";
+import { checkRules } from "../policy/checkRules.js";
+import { applyRule } from "../policy/decide.js";
+import { isPayloadField } from "../policy/ruleFields.js";
+import { compileRules } from "../policy/rules.js";
 import { recentSends } from "./activity.js";
 import { senderOf } from "./senders.js";
+
+const TOO_LARGE = {
+  tooLarge: true,
+  changed: false,
+  before: null,
+  after: null,
+  matchingRules: [],
+};
 
 function effectOf({ discard, reach, critical, destinationIds }) {
   return (
@@ -14,40 +25,51 @@ function effectOf({ discard, reach, critical, destinationIds }) {
   );
 }
 
-function readsPayload(rule) {
-  return (
-    rule.enabled !== false &&
-    rule.when.some(({ field }) => field.startsWith("payload."))
-  );
+function readsPayload({ enabled, when }) {
+  return enabled !== false && when.some(({ field }) => isPayloadField(field));
+}
+
+/** A function that tries `rules` on a send. Null if they need a payload that was not kept. */
+function trialOf(sender, rules) {
+  const compiled = compileRules(rules);
+  return (send) => {
+    const matching = compiled.all(send);
+    const [winner] = matching;
+    const consulted = winner ? rules.slice(0, winner.index + 1) : rules;
+    if (send.tooLarge && consulted.some(readsPayload)) return null;
+    return {
+      ...applyRule(sender, send.message, winner),
+      matchingRules: matching.map(({ index }) => index),
+    };
+  };
+}
+
+function compare(before, after) {
+  if (!before || !after) return TOO_LARGE;
+  return {
+    tooLarge: false,
+    changed: !isDeepStrictEqual(effectOf(before), effectOf(after)),
+    before,
+    after,
+    matchingRules: after.matchingRules,
+  };
 }
 
 /** How the source's latest sends fare under its saved rules and under `rules`. */
 export async function previewRules(services, source, rules) {
   checkRules(rules);
-  const saved = senderOf(source);
-  const drafted = senderOf({ ...source, rules: JSON.stringify(rules) });
-  const needsPayload = [...JSON.parse(source.rules), ...rules].some(
-    readsPayload,
-  );
+  const sender = senderOf(source);
+  const trySaved = trialOf(sender, JSON.parse(source.rules));
+  const tryDrafted = trialOf(sender, rules);
 
-  const items = (await recentSends(services, source.id)).map(
-    ({ id, at, title, send }) => {
-      if (send.tooLarge && needsPayload) {
-        return {
-          id,
-          at,
-          title,
-          tooLarge: true,
-          changed: false,
-          before: null,
-          after: null,
-        };
-      }
-      const before = applyRules(saved, send);
-      const after = applyRules(drafted, send);
-      const changed = !isDeepStrictEqual(effectOf(before), effectOf(after));
-      return { id, at, title, tooLarge: false, changed, before, after };
-    },
-  );
+  const items = [];
+  for (const { id, at, title, send } of await recentSends(
+    services,
+    source.id,
+  )) {
+    items.push({ id, at, title, ...compare(trySaved(send), tryDrafted(send)) });
+    // Costly patterns must not hold up other requests for all fifty sends.
+    await nextTurn();
+  }
   return { items };
 }

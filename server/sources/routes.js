@@ -7,8 +7,8 @@ import {
 import * as schemas from "@webhook-inbox/contract/schemas/sources";
 import { HOUR_MS } from "@webhook-inbox/contract/time";
 import { schemaRefusal } from "../platform/http/validation.js";
-import { listActivity } from "./activity.js";
 import { forgetOldAnswers } from "./answers.js";
+import { historyRoutes } from "./historyRoutes.js";
 import {
   createSource,
   deleteSource,
@@ -16,8 +16,7 @@ import {
   revokeSource,
   rotateSource,
 } from "./manage.js";
-import { previewRules } from "./preview.js";
-import { findSource, listSources, readSource } from "./read.js";
+import { listSources, readSource } from "./read.js";
 
 function refusalNamingRule(issues) {
   const refused = schemaRefusal(issues);
@@ -124,37 +123,5 @@ export async function sourceRoutes(app) {
     ({ owner, params }) => revokeSource(services, owner.id, params.id),
   );
 
-  app.get(
-    "/sources/:id/activity",
-    {
-      schema: {
-        summary: "List a source's recent requests",
-        params: idParams,
-        querystring: pageQuery(),
-        response: { 200: pageOf(schemas.activity) },
-      },
-    },
-    async ({ owner, params, query }) => {
-      const source = await findSource(services.db, owner.id, params.id);
-      return listActivity(services, source.id, query);
-    },
-  );
-
-  app.post(
-    "/sources/:id/preview",
-    {
-      schema: {
-        summary: "Try rules on a source's latest sends",
-        params: idParams,
-        body: schemas.previewRequest,
-        response: { 200: schemas.preview },
-      },
-    },
-    async ({ owner, params, body }) =>
-      previewRules(
-        services,
-        await findSource(services.db, owner.id, params.id),
-        body.rules,
-      ),
-  );
+  app.register(historyRoutes);
 }

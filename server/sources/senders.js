@@ -2,14 +2,14 @@ import { compileRules } from "../policy/rules.js";
 
 /** A source's row as the sender that `decide` takes. */
 export function senderOf(source) {
-  let findRule;
+  let rules;
   return {
     ...source,
     sourceId: source.id,
     destinationIds: JSON.parse(source.destinationIds),
     // Most of an account's sources are idle, so rules compile on first use.
-    findRule: (message, payload) =>
-      (findRule ??= compileRules(JSON.parse(source.rules)))(message, payload),
+    findRule: (send) =>
+      (rules ??= compileRules(JSON.parse(source.rules))).first(send),
   };
 }
 

@@ -6,6 +6,13 @@ export const CARD_STATES = ["held", "delivered"];
 /** Destinations that are reached through the app's own socket. */
 export const DEVICE_KINDS = ["phone", "watch", "browser"];
 export const DESTINATION_KINDS = [...DEVICE_KINDS, "email", "chat", "webhook"];
+export const DESTINATION_STATES = [
+  "ready",
+  "not_allowed",
+  "signed_out",
+  "unconfirmed",
+  "mail_off",
+];
 export const DELIVERY_STATUSES = ["pending", "sent", "failed", "skipped"];
 
 export const PLANS = ["trial", "send", "watch"];

@@ -15,6 +15,8 @@ export const EVENTS = {
   watchesChanged: "watches.changed",
   sourcesChanged: "sources.changed",
   destinationsChanged: "destinations.changed",
+  /** An attempt ended, so a card or digest on screen has a new status. */
+  deliveriesChanged: "deliveries.changed",
   settingsChanged: "settings.changed",
   userChanged: "user.changed",
 };

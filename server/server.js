@@ -3,6 +3,7 @@ import { SEND_MAX_BYTES } from "@webhook-inbox/contract/limits";
 import { SECOND_MS } from "@webhook-inbox/contract/time";
 import Fastify, { LogController } from "fastify";
 import { inboxApp } from "./app.js";
+import { UpgradeOnlyLive } from "./delivery/live/routes.js";
 import { StartError } from "./platform/errors.js";
 import { answerError } from "./platform/http/errorAnswers.js";
 import { closeServices, openServices } from "./services.js";
@@ -29,6 +30,7 @@ export async function startServer(config, standIns) {
     logController: new LogController({ disableRequestLogging: true }),
     childLoggerFactory: (logger) => logger,
     frameworkErrors: answerError,
+    http: { IncomingMessage: UpgradeOnlyLive },
     bodyLimit: SEND_MAX_BYTES,
     requestTimeout: 30 * SECOND_MS,
     trustProxy: config.trustProxy.length > 0 && config.trustProxy,

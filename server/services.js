@@ -1,4 +1,5 @@
 import { mkdirSync } from "node:fs";
+import { createSocketRelay } from "./delivery/push/socketRelay.js";
 import { systemClock } from "./platform/clock.js";
 import { openDatabase } from "./platform/database/open.js";
 import { StartError } from "./platform/errors.js";
@@ -23,13 +24,15 @@ function openSecrets(config) {
 /** What features are given to reach the world. `standIns` replace any of them. */
 export async function openServices(config, log, standIns) {
   const secrets = openSecrets(config);
+  const events = createEvents();
   return {
     config,
     log,
     secrets,
     db: await openDatabase(config),
     clock: systemClock,
-    events: createEvents(),
+    events,
+    push: createSocketRelay(events),
     jobs: createJobs(log),
     mailer: createMailer(config),
     outbound: createOutbound(config),

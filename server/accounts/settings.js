@@ -29,6 +29,11 @@ export function changeQuiet(services, userId, changeOf) {
       const releaseAt = user.releaseAt === null ? null : 0;
       const change = { ...changeOf(user), releaseAt };
       await trx("users").where({ id: userId }).update(change);
+      // So are the deliveries that wait for its end.
+      await trx("destinations")
+        .where({ userId })
+        .whereNotNull("dueAt")
+        .update({ dueAt: 0 });
       return { ...user, ...change };
     },
   );

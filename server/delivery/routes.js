@@ -1,1 +1,32 @@
-export async function deliveryRoutes() {}
+import { MINUTE_MS, SECOND_MS } from "@webhook-inbox/contract/time";
+import { CHANNELS } from "./channels/index.js";
+import { createCourier } from "./courier.js";
+import { destinationRoutes } from "./destinations/routes.js";
+import { liveRoutes } from "./live/routes.js";
+import { createDispatcher } from "./push/dispatch.js";
+import { expireAbsentDevices, wakeDueDevices } from "./push/sweeps.js";
+import { deliveryJobOf } from "./queue.js";
+import { createSettler } from "./settle.js";
+
+export async function deliveryRoutes(app) {
+  const { services } = app;
+  const { jobs, push } = services;
+  const settle = createSettler(services);
+
+  for (const kind of Object.keys(CHANNELS)) {
+    const name = deliveryJobOf(kind);
+    jobs.add(
+      name,
+      SECOND_MS,
+      createCourier(services, settle, kind, () => jobs.wake(name)),
+    );
+  }
+  push.onReachable(createDispatcher(services, settle));
+  jobs.add("wake devices", SECOND_MS, () => wakeDueDevices(services));
+  jobs.add("expire deliveries", 10 * MINUTE_MS, () =>
+    expireAbsentDevices(services),
+  );
+
+  await app.register(destinationRoutes);
+  await app.register(liveRoutes);
+}

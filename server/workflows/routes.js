@@ -1,8 +1,8 @@
 import { signOutRequest } from "@webhook-inbox/contract/schemas/accounts";
 import { noContent } from "@webhook-inbox/contract/schemas/common";
 import { SECOND_MS } from "@webhook-inbox/contract/time";
-import { endSignIn } from "../accounts/signIns.js";
 import { noticeSilentSenders } from "./noticeSilentSenders.js";
+import { signOut } from "./signOut.js";
 
 export async function workflowRoutes(app) {
   const { services } = app;
@@ -20,7 +20,7 @@ export async function workflowRoutes(app) {
       },
     },
     async (request, reply) => {
-      await endSignIn(services, request.owner);
+      await signOut(services, request.owner, request.body);
       reply.code(204);
     },
   );

@@ -120,9 +120,9 @@ const EVENTS = {
 
 const THINGS = {
   anything:
-    "anything, something, everything, whatever, any thing, content~, stuff, smth",
+    "anything, something, everything, whatever, any thing, any news|activity, content~, stuff, smth",
   page: "whole|entire? web? page|site, webpage, website, url, link, homepage, endpoint, server, service, api, app",
-  part: `section, one? part, block, table, row, column, heading, header, paragraph, box, panel, area, element, div, span, selector, css selector?,
+  part: `section, one|first|second|third|last|top|bottom? part, first|second|third|last section|paragraph|row|line, block, table, row, column, heading, header, paragraph, box, panel, area, element, div, span, selector, css selector?,
     widget, line, portion, tab`,
   label: "button, banner, label, badge, notice, message, sign",
   wording: "text, phrase, word~, string, wording, keyword, term, sentence",

@@ -1,4 +1,4 @@
-import { FRAME, trim, wordsAfter } from "./phrases.js";
+import { FRAME, mentionsApi, trim, wordsAfter } from "./phrases.js";
 import { find, is, regroup, textOf } from "./terms.js";
 
 const COMMANDS = "ask alert watch check polite when";
@@ -50,6 +50,8 @@ export function quoteSpokenText(terms) {
       is(verb, "show") || /^there/.test(text[0]?.word)
         ? find(run, DESCRIBING)
         : is(text[0], `${COMPARING} anything`);
+    // "The API says progress is 100" tells of a field.
+    if (mentionsApi(terms) && find(run, "be equal")) return null;
     if (text.length === 0 || isDescribed || find(run, "quote")) return null;
     return { role: "quote", length: run.length, quoted: textOf(text) };
   });

@@ -66,6 +66,14 @@ export function awaitsAnEnd(cues) {
   );
 }
 
+export function mentionsApi(terms) {
+  return terms.some(
+    (term) =>
+      is(term, "word page target") &&
+      /(?:^| )(?:api|json)(?: |$)/i.test(term.text),
+  );
+}
+
 export function isNegated(terms, term) {
   const links = runBefore(
     terms,

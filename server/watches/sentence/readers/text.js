@@ -97,6 +97,8 @@ export function readBareText({ cues, terms }) {
   const words = subject.length > 0 ? subject : object;
   if (is(words[0], DESCRIBED) || is(words.at(-1), `${DESCRIBED} or`))
     return null;
+  if (words.length === 0 && /^exist/.test(verb.word))
+    return { kind: "http_status" };
   if (is(verb, "say")) return unresolved(HINTS.noText);
   return pageText(textOf(words), is(verb, "vanish") !== isNegated(terms, verb));
 }

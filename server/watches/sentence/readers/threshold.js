@@ -1,6 +1,7 @@
 import { HINTS, unresolved } from "../hints.js";
 import {
   isNegated,
+  mentionsApi,
   nameIn,
   subjectOf,
   topicOf,
@@ -89,7 +90,8 @@ function numberAt(clause, subject) {
     subject ??
     nameIn(topicOf(terms)) ??
     labelledName(terms);
-  if (isJson(clause)) return { kind: "json_threshold", jsonPath: name };
+  if (isJson(clause) || mentionsApi(terms))
+    return { kind: "json_threshold", jsonPath: name };
   const isUnnamed = /^(?:number|value|amount|figure)$/i.test(name);
   return { kind: "number_threshold", selector: isUnnamed ? null : name };
 }

@@ -52,12 +52,13 @@ export function parseEntries(source, feedUrl) {
   } catch {
     return null;
   }
-  const items = feed.items ?? feed.entries ?? [];
+  const items = (feed.items ?? feed.entries ?? []).map(
+    FIELDS_BY_FORMAT[format],
+  );
+  const shared = sharedLinks([feed, ...items]);
   return {
     name: titleText(feed.title) || new URL(feedUrl).host,
-    entries: items.map((item) =>
-      toEntry(FIELDS_BY_FORMAT[format](item), feedUrl),
-    ),
+    entries: items.map((item) => toEntry(item, feedUrl, shared)),
   };
 }
 
@@ -70,8 +71,16 @@ export function summaryOf({ html }) {
   return cutText(htmlText(html), SUMMARY_MAX_CHARS);
 }
 
-function toEntry({ id, link, title, html = "", date }, feedUrl) {
-  const identity = id ?? link ?? JSON.stringify([title, html]);
+/** Some feeds point every entry at one page, and such a link identifies none. */
+function sharedLinks(items) {
+  const [seen, shared] = [new Set(), new Set()];
+  for (const { link } of items) (seen.has(link) ? shared : seen).add(link);
+  return shared;
+}
+
+function toEntry({ id, link, title, html = "", date }, feedUrl, shared) {
+  const ownLink = shared.has(link) ? null : link;
+  const identity = id ?? ownLink ?? JSON.stringify([title, html]);
   return {
     id: createHash("sha256")
       .update(identity)

@@ -6,7 +6,7 @@ const FEED_ANCHORS = 'a:is([href$=".atom"], [href$=".rss"])';
 
 /** A link made absolute, or undefined unless it leads to the web. */
 export function webLink(href, base) {
-  const url = href && URL.parse(href, base);
+  const url = href && typeof href === "string" && URL.parse(href, base);
   return /^https?:$/.test(url?.protocol) ? url.href : undefined;
 }
 

@@ -1,3 +1,4 @@
+import { nestingError } from "../json/parse.js";
 import { decodeBody } from "../page/decode.js";
 import { readPage } from "../page/document.js";
 import { parseEntries } from "./entries.js";
@@ -5,18 +6,28 @@ import { feedLinksOf } from "./links.js";
 import { readNews } from "./news.js";
 
 const FEED_OPENING = /<(?:rss|feed|rdf:RDF)[\s>]|jsonfeed\.org/;
+const NESTED_ENTITY = /<!ENTITY[^<>]*&(?!amp;|lt;|gt;|quot;|apos;)\w/;
 const OPENING_CHARS = 2000;
 
 /** A feed's reading; null when the answer is not a feed. */
 export function readFeed(response, baseline) {
   if (response.status > 299) return null;
   const source = decodeBody(response);
+  const error = nestingError(source) ?? entityError(source);
+  if (error) return { error };
   const feed = parseEntries(source, response.url);
   if (feed) return readNews(feed, baseline?.state, response.at);
   if (FEED_OPENING.test(source.slice(0, OPENING_CHARS))) {
     return { error: "The feed is malformed, cut short or nested too deeply." };
   }
   return null;
+}
+
+function entityError(source) {
+  const prolog = source.slice(0, Math.max(0, source.search(FEED_OPENING)));
+  return NESTED_ENTITY.test(prolog)
+    ? "The feed defines XML entities within entities, which are not read."
+    : null;
 }
 
 /** Leads from a page to the feed that `isWanted`, or to watching the page itself. */

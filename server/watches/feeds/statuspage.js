@@ -1,6 +1,7 @@
 import { TITLE_MAX_CHARS } from "@webhook-inbox/contract/limits";
 
 import { cutText } from "../../policy/text.js";
+import { webLink } from "./links.js";
 
 const TRACKED_ITEMS = 1000;
 const LISTED_CHANGES = 20;
@@ -19,6 +20,7 @@ export function readStatuspage(document) {
       : `Open incidents: ${incidents.length}`,
     state: {
       name: label(document.page.name),
+      url: webLink(document.page.url),
       components: statusesOf(document.components),
       incidents,
     },
@@ -38,7 +40,10 @@ export function compareStatuspage(baseline, { value, state }) {
   ];
   if (lines.length === 0) return { changed: false, message: null };
   const body = lines.slice(0, LISTED_CHANGES).join("\n");
-  return { changed: true, message: { title: `${state.name}: ${value}`, body } };
+  return {
+    changed: true,
+    message: { title: `${state.name}: ${value}`, body, url: state.url },
+  };
 }
 
 function changesOf(before = [], after) {

@@ -1,20 +1,11 @@
 import { jsonpath, JSONPathError } from "json-p3";
 
-export const JSON_MAX_DEPTH = 64;
 const FIELDS_LISTED = 8;
 const STEP = /\[(?:'([^']*)'|"([^"]*)")\]|([^.[\]]+)/g;
 const QUERY = /^\$.*(?:\[\?|\*|\.\.)/;
 
 const isContainer = (value) => typeof value === "object" && value !== null;
 const squash = (name) => name.toLowerCase().replace(/[^\p{L}\d]/gu, "");
-
-export function isTooDeep(value, depth = 1) {
-  if (!isContainer(value)) return false;
-  return (
-    depth > JSON_MAX_DEPTH ||
-    Object.values(value).some((child) => isTooDeep(child, depth + 1))
-  );
-}
 
 /** The `{path, value}` fields at a path: `queue.depth`, `$.items[0].price`, a JSONPath query. */
 export function fieldsAt(document, path) {

@@ -13,7 +13,7 @@ export const feed = {
   read(response, watch, baseline) {
     return (
       readFeed(response, baseline) ??
-      readStatuspage(parseJson(response)) ??
+      readStatuspage(parseJson(response).document) ??
       leavePage(response, baseline)
     );
   },

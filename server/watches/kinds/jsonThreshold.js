@@ -1,13 +1,7 @@
 import { TITLE_MAX_CHARS } from "@webhook-inbox/contract/limits";
 
 import { cutText } from "../../policy/text.js";
-import {
-  fieldsAt,
-  fieldsHolding,
-  fieldsNamed,
-  isTooDeep,
-  JSON_MAX_DEPTH,
-} from "../json/fields.js";
+import { fieldsAt, fieldsHolding, fieldsNamed } from "../json/fields.js";
 import { parseJson } from "../json/parse.js";
 import { readPage } from "../page/document.js";
 import { findNumbers } from "../page/numbers.js";
@@ -30,14 +24,10 @@ export const jsonThreshold = {
     `${watch.jsonPath ?? "The number"} ${describeThreshold(watch)}`,
 
   read(response, watch, baseline) {
-    const document = parseJson(response);
+    const { document, error } = parseJson(response);
+    if (error) return { error };
     if (document === undefined)
       return readOtherThanJson(response, watch, baseline);
-    if (isTooDeep(document)) {
-      return {
-        error: `The JSON is nested more than ${JSON_MAX_DEPTH} levels deep.`,
-      };
-    }
     // Once a name has found its field, no other field of that name stands in.
     const name = baseline?.state.path ?? watch.jsonPath;
     const fields = baseline

@@ -14,6 +14,15 @@ const CIPHER = "aes-256-gcm";
 const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
 
+/** Drawn in bulk, because one draw costs more than sealing a send. */
+function* randomNonces() {
+  for (;;) {
+    const pool = randomBytes(256 * NONCE_BYTES);
+    for (let start = 0; start < pool.length; start += NONCE_BYTES)
+      yield pool.subarray(start, start + NONCE_BYTES);
+  }
+}
+
 function storedSecret(dataDir) {
   const file = join(dataDir, SECRET_FILE);
   if (!existsSync(file)) {
@@ -32,6 +41,7 @@ export function createSecrets({ secretKey, dataDir }) {
   const derive = (use) => Buffer.from(hkdfSync("sha256", root, "", use, 32));
   const sealingKey = createSecretKey(derive("sealing"));
   const digestKey = createSecretKey(derive("digests"));
+  const nonces = randomNonces();
 
   return {
     tokenKey: derive("tokens").toString("hex"),
@@ -41,7 +51,7 @@ export function createSecrets({ secretKey, dataDir }) {
       createHmac("sha256", digestKey).update(text).digest("hex"),
 
     seal(text) {
-      const nonce = randomBytes(NONCE_BYTES);
+      const nonce = nonces.next().value;
       const cipher = createCipheriv(CIPHER, sealingKey, nonce);
       const parts = [
         nonce,

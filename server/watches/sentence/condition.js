@@ -9,6 +9,7 @@ import {
   readStatusCode,
 } from "./readers/httpStatus.js";
 import { readJsonValue } from "./readers/jsonValue.js";
+import { readOutcome } from "./readers/outcome.js";
 import { readStock } from "./readers/stock.js";
 import { readFeed, readReleases } from "./readers/subscription.js";
 import { readBareText, readQuotedText } from "./readers/text.js";
@@ -29,6 +30,7 @@ const READERS = [
   readStock,
   readMovement,
   readReachability,
+  readOutcome,
   readChange,
   readTopic,
 ];

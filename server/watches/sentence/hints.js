@@ -13,6 +13,8 @@ export const HINTS = {
   noText: 'Put the words to look for in quotes, as in “says "Add to cart"”.',
   noPart: "Name the part, as in “the Opening hours section” or “#status”.",
   noDirection: "Say whether the text “appears” or “disappears”.",
+  onlyReleases:
+    "A repository watch follows “new releases”. For anything else, give the address of its page.",
   noNumber: "Add the number to compare with, as in “below 50”.",
   unclearNumber: (number) =>
     `${number} can be read in more than one way. Write it like 1234 for thousands, or 1.2340 for decimals.`,

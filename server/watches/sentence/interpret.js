@@ -6,9 +6,10 @@ import { groupAmounts } from "./amounts.js";
 import { readCondition } from "./condition.js";
 import { HINTS } from "./hints.js";
 import { groupSchedules, readInterval } from "./interval.js";
-import { demoteCommands, quoteSpokenText } from "./literals.js";
+import { demoteCommands, groupTitles, quoteSpokenText } from "./literals.js";
 import {
   dropAsides,
+  dropReason,
   groupDurations,
   groupSpokenSelectors,
   settleUpAndDown,
@@ -29,11 +30,13 @@ const UNUSED_FIELDS = {
 const STEPS = [
   tokenise,
   toTerms,
+  groupTitles,
   groupAmounts,
   groupSchedules,
   groupDurations,
   groupSpokenSelectors,
   dropAsides,
+  dropReason,
   settleUpAndDown,
   demoteCommands,
 ];

@@ -41,7 +41,7 @@ const GRAMMAR = {
     "it, they, them, there, i, we, you, he, she, it's, they're, there's, that's, they've, theres, what, someone, somebody, anyone, anybody",
   place:
     "on, at, in, of, from, for, about, within, inside, via, onto, with, @, over at|on, here, regarding",
-  to: "to, into, ->, =>, →",
+  to: "to, into, replaced by|with, ->, =>, →",
   by: "by",
   be: `is, are, was, were, be, been, being, become~, became, turn~, ${GET}, go, goes, going, went, flip~, switch~, is set, looks, seems to? be?`,
   helper:
@@ -83,7 +83,8 @@ const COMPARISONS = {
   reach: "reach~, hit~, touch~, arrive~ to|at",
   cross: "cross~",
   equal: "equal~ to?, =, ==, ===, exactly, eq",
-  unequal: "!=, !==, <>, ≠, ne, differs from, change~ away? from, leaves",
+  unequal:
+    "!=, !==, <>, ≠, ne, differs from, change~ away? from, leaves, change~ to something|anything else",
   between: "between, outside",
   fall: `${FALL}, cheaper, reduce~, lower~, cut, slash~, discounted, reduction~`,
   rise: "rise~, raise, raises, hike~, rose, risen, climb~, increase~, grow~, jump~, spike~, higher, more expensive",
@@ -121,7 +122,7 @@ const EVENTS = {
 const THINGS = {
   anything:
     "anything, something, everything, whatever, any thing, any news|activity, content~, stuff, smth",
-  page: "whole|entire? web? page|site, webpage, website, url, link, homepage, endpoint, server, service, api, app",
+  page: "whole|entire? web? page|site, webpage, website, url, link, homepage, endpoint, response, server, service, api, app",
   part: `section, one|first|second|third|last|top|bottom? part, first|second|third|last section|paragraph|row|line, block, table, row, column, heading, header, paragraph, box, panel, area, element, div, span, selector, css selector?,
     widget, line, portion, tab`,
   label: "button, banner, label, badge, notice, message, sign",

@@ -8,6 +8,9 @@ const OPENS_CLAUSE =
 const COMPARING = "below above atMost atLeast orLess orMore";
 /** After "shows", these mean that something is described and not quoted. */
 const DESCRIBING = `${COMPARING} feed statusPage outage trouble release change new anything error httpStatus path`;
+const TITLE_MAX_TERMS = 5;
+const TITLED_PART = /^(?:section|heading|table|row|column|tab|panel|box)$/;
+const ENDS_TITLE = "ask when pause article address quote css path say show";
 
 /** "Apple Watch" and "says notify me" hold commands that are plain words there. */
 export function demoteCommands(terms) {
@@ -34,6 +37,21 @@ function isInsideText(term, before, next) {
   );
 }
 
+/** In "the Under 12s section", the title's words are no commands. */
+export function groupTitles(terms) {
+  return regroup(terms, (index) => {
+    if (terms[index - 1]?.word !== "the") return null;
+    const ahead = terms.slice(index, index + TITLE_MAX_TERMS + 1);
+    const length = ahead.findIndex(({ word }) => TITLED_PART.test(word));
+    const title = ahead.slice(0, length);
+    const isTitle =
+      length > 0 &&
+      !find(title, ENDS_TITLE) &&
+      !find(title.slice(1), "place to");
+    return isTitle ? { role: "word", length } : null;
+  });
+}
+
 /** Turns the bare words after "says" or "shows" into a quotation. */
 export function quoteSpokenText(terms) {
   return regroup(terms, (index) => {
@@ -49,7 +67,8 @@ export function quoteSpokenText(terms) {
     const isDescribed =
       is(verb, "show") || /^there/.test(text[0]?.word)
         ? find(run, DESCRIBING)
-        : is(text[0], `${COMPARING} anything`);
+        : is(text[0], "anything") ||
+          (is(text[0], COMPARING) && is(text[1], "number"));
     // "The API says progress is 100" tells of a field.
     if (mentionsApi(terms) && find(run, "be equal")) return null;
     if (text.length === 0 || isDescribed || find(run, "quote")) return null;

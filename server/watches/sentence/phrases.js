@@ -99,6 +99,9 @@ export function nameIn(phrase) {
     (term) => is(term, "part field") || term.word === "value",
   );
   if (noun > 0) return textOf(words.slice(0, noun));
+  const numbered = phrase[phrase.indexOf(words[0]) - 1];
+  if (is(words[0], "number") && is(numbered, "part"))
+    return textOf([numbered, ...words]);
   if (is(words[0], "price")) return "price";
   if (is(words[0], "stock") && !is(words[1], "price")) return "stock";
   const name = trim(words, "", `${UNNAMING} wording ${WHERE_FOUND}`);

@@ -7,11 +7,16 @@ const SELECTOR_SIGNS = new Map([
 
 /** A price "goes down" in another sense than a site does. */
 export function settleUpAndDown(terms) {
+  const namesField = terms.some(
+    (term) => is(term, "path") || term.address?.doubtful,
+  );
   const isNumeric = find(terms, "price quantity");
   return terms.map((term, index) => {
     if (!/^(?:gone )?(?:up|down)$/.test(term.word)) return term;
     const moves =
-      isNumeric || matchRoles(terms, index + 1, "to|by|below|above number");
+      isNumeric ||
+      (namesField && /^go/.test(terms[index - 1]?.word)) ||
+      matchRoles(terms, index + 1, "to|by|below|above number");
     return moves ? { ...term, role: is(term, "up") ? "rise" : "fall" } : term;
   });
 }
@@ -67,4 +72,14 @@ export function dropAsides(terms) {
       kept.push(...inside);
   }
   return kept;
+}
+
+/** Drops a closing "so I can check the price", which is no part of the condition. */
+export function dropReason(terms) {
+  const start = terms.findLastIndex((term) => is(term, "because"));
+  const isReason =
+    start > 0 &&
+    is(terms[start + 1], "pronoun article") &&
+    !find(terms.slice(start), "address repo quote ask when schedule");
+  return isReason ? terms.slice(0, start) : terms;
 }

@@ -44,7 +44,11 @@ function findMentions(terms) {
     Boolean(find(terms, "release repository forge")) ||
     terms.every((term) => is(term, ABOUT_A_REPOSITORY));
   const isSure = ({ address }, index) =>
-    !address.doubtful && !is(terms[index - 1], "say");
+    !address.doubtful && !is(terms[index - 1], "say") && !namesField(index);
+  const namesField = (index) =>
+    isComparison &&
+    !terms[index].text.includes("/") &&
+    matchRoles(terms, index + 1, "place address");
   const isPlaced = (_, index) => !isComparison || is(terms[index - 1], "place");
   const tiers = [
     ["address", isSure],

@@ -10,7 +10,7 @@ import {
   wordsAfter,
 } from "../phrases.js";
 import { find, is, textOf } from "../terms.js";
-import { isJson } from "./threshold.js";
+import { isJson } from "./numberName.js";
 
 const NAMES_NOTHING = `${FRAME} target article place to page pronoun or repository forge filler`;
 const NAMES_A_PART = "css path price stock part field";
@@ -22,7 +22,9 @@ const NAMES_ITSELF = /^(?:heading|header|table)$/;
 /** `anything changes`, `the Opening hours section changes`, `updates to`. */
 export function readChange(clause) {
   const { cues, terms } = clause;
-  const verb = cues.findLast((term) => is(term, "change"));
+  const verb =
+    cues.findLast((term) => is(term, "change")) ??
+    (find(cues, "part") && cues.find(({ word }) => word === "added"));
   if (!verb)
     return find(cues, "new anything publish") ? wholeTarget(clause) : null;
   if (isNegated(terms, verb) && !find(terms, "ensure"))
@@ -41,6 +43,7 @@ export function readChange(clause) {
 
 function whatChanges(terms, verb) {
   const subject = lastNounPhrase(subjectOf(terms, verb));
+  if (is(subject[0], "not")) return null;
   const next = terms[terms.indexOf(verb) + 1];
   const rest = wordsAfter(terms, verb);
   const object =
@@ -82,10 +85,11 @@ function part(clause, name) {
     : { kind: "page_part", selector: name };
 }
 
-function wholeTarget({ shape, terms }) {
+function wholeTarget({ shape, cues, terms }) {
   if (shape === "feed" || shape === "statusPage") return { kind: "feed" };
   const isShorthand = terms.some((term) => is(term, "target") && !term.address);
-  return {
-    kind: isShorthand || find(terms, "repository") ? "releases" : "page_any",
-  };
+  if (!isShorthand && !find(terms, "repository")) return { kind: "page_any" };
+  return find(cues, "word trouble")
+    ? unresolved(HINTS.onlyReleases)
+    : { kind: "releases" };
 }

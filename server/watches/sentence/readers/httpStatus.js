@@ -30,7 +30,12 @@ function isAnswer(cues, terms, code) {
   ) {
     return false;
   }
-  if (find(cues, "respond error")) return true;
+  const index = terms.indexOf(code);
+  if (
+    find(cues, "respond") ||
+    find([terms[index - 1], terms[index + 1]], "error")
+  )
+    return true;
   const subject = nameIn(subjectOf(terms, find(cues, "equal unequal") ?? code));
   return !subject || /^status$/i.test(subject);
 }

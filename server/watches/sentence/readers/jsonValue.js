@@ -1,6 +1,6 @@
 import { nameIn, subjectOf, trim, wordsAfter } from "../phrases.js";
 import { find, is, textOf } from "../terms.js";
-import { isJson } from "./threshold.js";
+import { isJson } from "./numberName.js";
 
 const EQUATING = "be equal unequal not to say show respond";
 const PREDICATE = `${EQUATING} change helper filler target`;
@@ -9,7 +9,8 @@ const PREDICATE = `${EQUATING} change helper filler target`;
 export function readJsonValue(clause) {
   const { cues, terms } = clause;
   const verb = find(cues, `${EQUATING} change`);
-  if (!verb || !isJson(clause)) return null;
+  const isLiteral = cues.some(({ word }) => /^(?:true|false|null)$/.test(word));
+  if (!verb || !(isLiteral || isJson(clause))) return null;
   const jsonPath = nameIn(subjectOf(terms, verb));
   const rest = terms.slice(terms.indexOf(verb));
   const predicate = rest.slice(
@@ -22,9 +23,7 @@ export function readJsonValue(clause) {
   if (!jsonPath || !find(predicate, EQUATING)) return null;
 
   const value = trim(wordsAfter(terms, predicate.at(-1)), "filler or");
-  const isExact =
-    find(cues, "path field quote") ||
-    /^(?:true|false|null)$/.test(value[0]?.word);
+  const isExact = find(cues, "path field quote") || isLiteral;
   const isName = isExact || /^(?:status|state)$/i.test(jsonPath);
   const isOneValue =
     value.length === 1 && !is(value[0], "number below above fall rise");

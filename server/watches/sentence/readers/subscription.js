@@ -7,7 +7,13 @@ export function readReleases({ cues, url }) {
   const release =
     find(cues, "release") ?? (url && isRepository(url) && cues.find(isImplied));
   if (!release || find(cues, "part path field entry")) return null;
-  return { kind: "releases" };
+  // Tickets and albums are released too.
+  const isOfGoods =
+    release.word === "released" &&
+    url &&
+    !isRepository(url) &&
+    find(cues, "word");
+  return isOfGoods ? null : { kind: "releases" };
 }
 
 /** `new posts on`, `follow the feed`, `reports an incident`. */

@@ -11,7 +11,7 @@ import { find, is, matchRoles, textOf } from "../terms.js";
 const DESCRIBED =
   "anything new feed release statusPage outage trouble change page";
 
-function pageText(text, disappears) {
+export function pageText(text, disappears) {
   if (!text) return unresolved(HINTS.noText);
   return {
     kind: "page_text",
@@ -80,7 +80,7 @@ function isOutcome(terms, index) {
 
 /** `Add to cart appears`, `the word sale is on`, `sold out is no longer on`. */
 export function readBareText({ cues, terms }) {
-  const verb = find(cues, "vanish appear say show");
+  const verb = find(cues, "vanish") ?? find(cues, "appear say show");
   if (!verb) return readVerblessText(cues, terms);
   // In "customers say example.org is down", it is not the page that speaks.
   if (matchRoles(terms, terms.indexOf(verb), "say target")) return null;
@@ -95,12 +95,27 @@ export function readBareText({ cues, terms }) {
     "wording label filler to",
   );
   const words = subject.length > 0 ? subject : object;
-  if (is(words[0], DESCRIBED) || is(words.at(-1), `${DESCRIBED} or`))
-    return null;
+  if (isDescription(words, verb)) return null;
   if (words.length === 0 && /^exist/.test(verb.word))
     return { kind: "http_status" };
   if (is(verb, "say")) return unresolved(HINTS.noText);
   return pageText(textOf(words), is(verb, "vanish") !== isNegated(terms, verb));
+}
+
+/** "A new job appears" describes what to wait for; "New arrivals appears" spells it out. */
+function isDescription(words, verb) {
+  if (is(words.at(-1), "part or")) return true;
+  const isTitled =
+    words[0]?.start > 0 &&
+    /^\p{Lu}/u.test(words[0].text) &&
+    verb.text === verb.word;
+  if (
+    words.length > 1 &&
+    (isTitled || is(verb, "vanish")) &&
+    !find(words, "part anything")
+  )
+    return false;
+  return is(words[0], DESCRIBED) || is(words.at(-1), DESCRIBED);
 }
 
 function readVerblessText(cues, terms) {

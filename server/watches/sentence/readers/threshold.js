@@ -1,14 +1,7 @@
 import { HINTS, unresolved } from "../hints.js";
-import {
-  isNegated,
-  mentionsApi,
-  nameIn,
-  subjectOf,
-  topicOf,
-  trim,
-  wordsAfter,
-} from "../phrases.js";
-import { find, is } from "../terms.js";
+import { isNegated, nameIn, subjectOf, wordsAfter } from "../phrases.js";
+import { find, is, matchRoles } from "../terms.js";
+import { nameOfNumber, numberAt } from "./numberName.js";
 
 /** Where a sentence has several of these, the earliest here decides. */
 const COMPARISONS = {
@@ -36,8 +29,10 @@ const OPPOSITES = { lt: "gt", gt: "lt", eq: "ne", ne: "eq" };
 export function readThreshold(clause) {
   const { cues, terms } = clause;
   const numbers = cues.filter((term) => is(term, "number"));
-  if (numbers.length > 1 && find(cues, "between"))
-    return unresolved(HINTS.range);
+  const hasTwoEnds =
+    find(cues, "between") ||
+    cues.some((_, at) => matchRoles(cues, at, "orLess|orMore number"));
+  if (numbers.length > 1 && hasTwoEnds) return unresolved(HINTS.range);
   if (numbers.some((number) => isRelative(terms, number))) {
     return unresolved(HINTS.relativeNumber);
   }
@@ -45,15 +40,11 @@ export function readThreshold(clause) {
     .flatMap((number) => readLimit(terms, number) ?? [])
     .sort((a, b) => ROLES.indexOf(a.role) - ROLES.indexOf(b.role));
   if (!limit) return null;
-  const { number, predicate } = limit;
+  const { number } = limit;
   if (number.value === null)
     return unresolved(HINTS.unclearNumber(number.text));
-  const name =
-    nameIn(subjectOf(terms, predicate[0] ?? number)) ??
-    nameAfter(terms, number);
-  const isPrice = number.isMoney && !find(terms, "price") && !isJson(clause);
   return {
-    ...numberAt(clause, isPrice ? moneyName(name) : name),
+    ...numberAt(clause, nameOfNumber(clause, limit)),
     ...comparisonOf(terms, limit),
     threshold: number.value,
   };
@@ -76,39 +67,15 @@ export function readMovement(clause) {
   return { ...subject, operator: COMPARISONS[verb.role].operator };
 }
 
-export function isJson({ terms, shape }) {
-  if (find(terms, "css")) return false;
-  return (
-    Boolean(find(terms, "path field")) || shape === "json" || shape === "health"
-  );
-}
-
-function numberAt(clause, subject) {
-  const { terms } = clause;
-  const name =
-    find(terms, "css path")?.text ??
-    subject ??
-    nameIn(topicOf(terms)) ??
-    labelledName(terms);
-  if (isJson(clause) || mentionsApi(terms))
-    return { kind: "json_threshold", jsonPath: name };
-  const isUnnamed = /^(?:number|value|amount|figure)$/i.test(name);
-  return { kind: "number_threshold", selector: isUnnamed ? null : name };
-}
-
-/** "Temp" in "field temp, below 5", and the price in "price, below 5". */
-function labelledName(terms) {
-  const field = find(terms, "field");
-  if (field) return nameIn(wordsAfter(terms, field));
-  return find(terms, "price") ? "price" : null;
-}
-
 function readLimit(terms, number) {
   const before = terms.slice(0, terms.indexOf(number));
   const predicate = before.slice(
     before.findLastIndex((term) => !is(term, PREDICATE) && term.word !== "at") +
       1,
   );
+  // "Change" is a noun in "the daily change on example.org goes above 5".
+  if (matchRoles(predicate, 0, "change target be|above|below|fall|rise|reach"))
+    predicate.shift();
   const tail = find(wordsAfter(terms, number).slice(0, 3), "orLess orMore");
   const role = tail?.role ?? ROLES.find((name) => find(predicate, name));
   return role && { role, number, predicate };
@@ -136,21 +103,4 @@ function isRelative(terms, number) {
     is(previous, "fall rise") ||
     (isShare && (find(terms, "price") || terms[index + 2]?.word === "off"))
   );
-}
-
-/** "Seats" in "fewer than 5 seats left". */
-function nameAfter(terms, number) {
-  const words = trim(wordsAfter(terms, number), "orLess orMore place");
-  const end = words.findIndex(
-    (term) => !is(term, "word entry error trouble") || term.word === "left",
-  );
-  const name = nameIn(end < 0 ? words : words.slice(0, end));
-  return /^\p{L}{3}/u.test(name ?? "") ? name : null;
-}
-
-/** In "the boots drop below $50" the number is their price, not "boots". */
-function moneyName(name) {
-  const namesASum =
-    /\b(?:total|balance|fee|fare|rate|rent|raised|pledged?|donation|jackpot|bid|fund|fundraiser|shipping)s?\b/i;
-  return namesASum.test(name ?? "") ? name : "price";
 }

@@ -14,7 +14,7 @@ import { extentOf } from "../page/walls.js";
 import { readWholePage } from "../page/whole.js";
 
 const EXCERPT_CHARS = 600;
-const OPENING_CHARS = 60;
+const NAME_CHARS = 60;
 const VERSIONS_KEPT = 8;
 const FLAPPING = { visits: 3, withinMs: 60 * MINUTE_MS };
 const grouped = new Intl.NumberFormat("en");
@@ -28,8 +28,9 @@ function readingOf(text, { extent, at }, baseline) {
       ? earlier
       : [...earlier, { id, at }].slice(-VERSIONS_KEPT);
   const excerpt = cutText(content, EXCERPT_CHARS);
+  const name = cutText(extent.title || excerpt.split("\n")[0], NAME_CHARS);
   return {
-    value: `${cutText(excerpt.split("\n")[0], OPENING_CHARS)} (${grouped.format(content.length)} characters)`,
+    value: `${name} (${grouped.format(content.length)} characters)`,
     state: { text, extent, at, versions },
     excerpt,
   };

@@ -2,6 +2,7 @@ import { lineEdits } from "./align.js";
 import { wordDiff } from "./diff.js";
 import { ignoreRuleFor, ruleCovering } from "./ignores.js";
 import { contentOf, keyLines, keyOf, splitLines, textOf } from "./lines.js";
+import { isGarbled } from "./noise/garbled.js";
 import { isShuffledList, matchLines, movedLines } from "./noise/order.js";
 import { REORDERED, RESTYLED, ignoredReport } from "./noise/report.js";
 
@@ -46,7 +47,9 @@ function isRewrapped(gap) {
 function reasonToIgnore(edit, { ignores = [] }) {
   const { removed, added, gap } = edit;
   if (isRewrapped(gap)) return RESTYLED;
-  if (isShuffledList(textOf(removed), textOf(added))) return REORDERED;
+  const texts = [removed, added].map(textOf);
+  if (isShuffledList(...texts)) return REORDERED;
+  if (isGarbled(...texts)) return "Garbled characters";
   const rule = ruleCovering(edit, ignores);
   return rule && `Your rule: ${rule.label}`;
 }

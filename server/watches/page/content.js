@@ -11,8 +11,11 @@ const SELLS =
   kostenloser versand, rebajas, ofertas?, envío gratis, saldi, korting, promocja, скидк\\S+`);
 const WARNS =
   finderOf(`clos(?:ed|ure|ing), (?:re)?open(?:s|ed)?, cancell?ed, postponed, delay(?:s|ed)?, outage,
-  sold out, recall, warning, suspended, strike, fermée?, ouvert, annulée?, grève, geschlossen, geöffnet,
+  recall, warning, suspended, strike, fermée?, ouvert, annulée?, grève, geschlossen, geöffnet,
   abgesagt, störung, cerrado, abierto, cancelado, chiuso, gesloten`);
+const STOCK = finderOf(
+  "sold out, (?:in|out of) stock, add to (?:cart|basket|bag)",
+);
 const MASTHEAD_DATE =
   /^\p{L}{3,12},? (?:\d\d?\.? \p{L}{3,12}|\p{L}{3,12} \d\d?),? \d{4}$|^\d\d?:\d\d:\d\d$/u;
 
@@ -20,6 +23,7 @@ const MASTHEAD_DATE =
 function zoneOf({ text, links }, region) {
   if (region === "main" || region === "page") return null;
   if (region !== "side" && region !== "margin") return region;
+  if (STOCK.test(text)) return null;
   if (SELLS.test(text)) return "promotion";
   if (WARNS.test(text) && (!links || text.split(" ", 4).length > 3))
     return null;

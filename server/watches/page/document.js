@@ -66,7 +66,7 @@ export function readPage(response) {
     url,
     root,
     blocks,
-    regions: regionsOf(root, blocks),
+    regions: regionsOf(blocks),
     text: blocks.map((block) => block.text).join("\n"),
     title: oneLine(textContent(first("title") ?? [])),
     lang: first("html")?.attribs.lang ?? null,

@@ -3,16 +3,13 @@
 import { cutText, oneLine } from "../../policy/text.js";
 import { differingRange } from "./align.js";
 import { splitWords } from "./diff.js";
-import { DATE_NAME } from "./noise/calendar.js";
+import { isDateName } from "./noise/calendar.js";
 
 const SPOTS_MAX = 12;
 const ANCHOR_CHARS = 200;
 const FIGURES_LINE_MAX_CHARS = 1000;
 const QUOTED_CHARS = 50;
-const FIGURE = new RegExp(
-  `(\\d+(?:[.,:]\\d+)*(?:st|nd|rd|th| ?[ap]m\\b)?|${DATE_NAME})`,
-  "i",
-);
+const NUMBER_OR_WORD = /\d+(?:[.,:]\d+)*(?:st|nd|rd|th| ?[ap]m\b)?|\p{L}+/giu;
 const NAMES_ITSELF = /\p{L}{3}/u;
 const DATE_JOINT = /^[ ,./-]{1,2}$/;
 
@@ -25,17 +22,17 @@ const isOneLine = ({ removed, added }) =>
 
 /** A line as its wording, with "#" for each number or date, and those figures. */
 function figuresOf({ text }) {
-  const pieces = text.split(FIGURE);
   const figures = [];
-  let shape = pieces[0];
-  for (let at = 1; at < pieces.length; at += 2) {
-    let figure = pieces[at];
-    while (at + 2 < pieces.length && DATE_JOINT.test(pieces[at + 1]))
-      figure += ` ${pieces[(at += 2)]}`;
-    figures.push(figure);
-    shape += `#${pieces[at + 1]}`;
+  let [shape, copied] = ["", 0];
+  for (const { 0: word, index } of text.matchAll(NUMBER_OR_WORD)) {
+    if (!/\d/.test(word) && !isDateName(word)) continue;
+    const between = text.slice(copied, index);
+    const continues = figures.length > 0 && DATE_JOINT.test(between);
+    figures.push(continues ? figures.pop() + between + word : word);
+    if (!continues) shape += `${between}#`;
+    copied = index + word.length;
   }
-  return { shape, figures };
+  return { shape: shape + text.slice(copied), figures };
 }
 
 /** The wording and the places of the changed figures, when nothing else changed. */

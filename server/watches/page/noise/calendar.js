@@ -1,4 +1,4 @@
-import { EDGE, anyOf, literal, wordsOf } from "../patterns.js";
+import { EDGE, anyOf, literal } from "../patterns.js";
 
 const LOCALES = `en de fr es it pt nl pl cs sk sl hr hu ro sv da nb fi et tr el
   ru uk bg id vi ja zh zh-Hant ko`.split(/\s+/);
@@ -59,30 +59,46 @@ function pastPhrases() {
 const ENGLISH_UNIT = anyOf(`sec(?:ond)?s?, min(?:ute)?s?, h(?:ou)?rs?, days?,
   w(?:ee)?ks?, mo(?:nth)?s?, y(?:ea)?rs?, [smhdwy]`);
 
-// What follows is pattern source, to be matched in any case.
-
-/** "2 hours, ", "5m" */
+/** Pattern source for "2 hours, ", "5m" */
 export const DURATION_PART = `${COUNT} ?${ENGLISH_UNIT}(?:,? and |,? |)`;
 
-/** "5 minutes ago", "il y a 6 jours", "3天前", but not "3日前まで" (until 3 days before). */
+/** Pattern source for "5 minutes ago", "il y a 6 jours", "3天前", but not "3日前まで" (until 3 days before). */
 export const TIME_AGO = `${EDGE}(?:(?:about |almost |less than (?=a ))?(?:${DURATION_PART}){1,3}ago|${pastPhrases()})${EDGE}(?![ぁ-ゖ]|까지)`;
 
-export const DATE_NAME = `${EDGE}${longestFirst(inEveryLocale(namesIn))}${EDGE}`;
+const DATE_NAMES = new Set([...inEveryLocale(namesIn), "today", "yesterday"]);
 
-export const TIME_OF_DAY = String.raw`\d(?:[:h时時]\d\d| ?[ap]\.?m\b|\.\d\d uhr)`;
+/** Whether a word names a month or a day in one of the languages. */
+export const isDateName = (word) => DATE_NAMES.has(word.toLowerCase());
 
 const ZONE =
-  wordsOf(String.raw`[ap]\.?m, utc, gmt, [ecmp][sd]?t, [cew]es?t, [bij]st,
+  anyOf(String.raw`[ap]\.?m, utc, gmt, [ecmp][sd]?t, [cew]es?t, [bij]st,
   ae[sd]t, mes?z, msk, uhr, hrs`);
-const NUMBER = String.raw`\d{1,10}(?!\d)(?:st|nd|rd|th|er|[ap]m|[thz](?![a-z])|[年月日时時分秒])?`;
-const LINK = wordsOf(
-  "at, on, of, the, à, le, um, am, den, de, a las, alle, om, às, в",
+const LINK = anyOf(
+  "is, at, on, of, the, à, le, um, am, den, de, a las, alle, om, às, в",
 );
-const CLOCK = String.raw`\d\d?(?:[:h]\d\d(?::\d\d(?:\.\d{1,9})?)?|(?= ?[ap]\.?m\b)|\.\d\d(?= uhr))(?:z|[ap]m|\+\d\d:?\d\d)?(?: \(?${ZONE}\.?\)?){0,2}`;
-const DAY = String.raw`(?:\d{1,4}[-/.年] ?\d\d?[-/.月] ?\d{1,4}[t日]?|\d\d?(?:st|nd|rd|th|er|\.)? (?:de |of )?${DATE_NAME}\.?(?:,? (?:de )?\d{4})?|${DATE_NAME}\.?(?: ${NUMBER}(?![:./-]\d)(?:,? \d{4})?)?|today|yesterday)`;
+const NAME = "([a-zà-ӿ-]{3,15})";
+const CLOCK = String.raw`\d\d?(?:[:h]\d\d(?::\d\d(?:\.\d{1,9})?)?|(?= ?[ap]\.?m\b)|\.\d\d(?= uhr))(?:z|\+\d\d:?\d\d)?(?: ?\(?${ZONE}\b\)?){0,2}`;
+const DAY = String.raw`\d{1,4}[-/.年] ?\d\d?[-/.月] ?\d{1,4}[t日]?|\d\d?(?:st|nd|rd|th|er|\.)? (?:de |of )?${NAME}\.?(?:,? (?:de )?\d{4})?|${NAME}\.?(?: {1,2}\d\d?(?:st|nd|rd|th)?(?![:./-]?\d)(?:,? \d{4})?)?`;
+const MOMENT_PART = new RegExp(
+  `([ :：,|–-]{0,4}(?:${LINK}:? ){0,2})(?:(${CLOCK})|${DAY}|(?:19|20)\\d\\d\\b)`,
+  "iy",
+);
+const MOMENT_MAX_PARTS = 5;
 
-/** A date, a time or both. It ends before any other number, which may be the news. */
-export const MOMENT = `(?:${DAY}|${CLOCK})(?:[ ,|–-]{0,3}(?:${LINK} )?(?:${DAY}|${CLOCK})){0,3}`;
-
-/** What stands between a label and its moment. */
-export const LEAD_IN = `[ :：,|–-]{0,4}(?:${LINK}:? ){0,2}`;
+/**
+ * The date, time or both that follow a label, as `{start, end, hasTime}`. It
+ * ends before any other number, which may be the news.
+ */
+export function momentAt(text, position) {
+  let moment = null;
+  MOMENT_PART.lastIndex = position;
+  for (let count = 0; count < MOMENT_MAX_PARTS; count += 1) {
+    const [part, leadIn, clock, ...names] = MOMENT_PART.exec(text) ?? [];
+    if (!part || !names.every((name) => !name || isDateName(name))) break;
+    if (clock && moment?.hasTime) break;
+    moment ??= { start: position + leadIn.length, hasTime: false };
+    moment.end = MOMENT_PART.lastIndex;
+    moment.hasTime ||= Boolean(clock);
+  }
+  return moment;
+}

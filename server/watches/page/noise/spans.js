@@ -6,20 +6,29 @@ const CONTEXT_CHARS = 40;
 const LABEL_MAX_CHARS = 30;
 const VALUE_MAX_CHARS = 60;
 
-// A rule's pattern captures the span that is noise. `applies` may veto it by its context.
+// A rule's pattern captures the span that is noise, or finds the label that its
+// `spanAfter` reads on from. `applies` may veto a span by its context.
 const RULES = [...TOKEN_RULES, ...TIME_RULES, ...COUNTER_RULES].map((rule) => ({
   ...rule,
   pattern: new RegExp(rule.pattern, "dgi"),
 }));
+const WORD_RULES = RULES.filter((rule) => rule.needsNoDigit);
+
+const captureOf = ({ indices: [, [start, end]] }) => ({ start, end });
 
 function spansIn(line, above) {
   const spans = [];
-  for (const { pattern, reason, applies } of RULES) {
+  const rules = /\d/.test(line) ? RULES : WORD_RULES;
+  for (const { pattern, spanAfter, reason, applies } of rules) {
     for (let match; (match = pattern.exec(line));) {
-      const [start, end] = match.indices[1];
+      const { start, end } =
+        (spanAfter ? spanAfter(line, pattern.lastIndex) : captureOf(match)) ??
+        {};
+      if (!end) continue;
+      const span = line.slice(start, end);
       const lead = line.slice(Math.max(0, start - CONTEXT_CHARS), start);
       const around = lead + line.slice(start, end + CONTEXT_CHARS);
-      if (!applies || applies({ span: match[1], lead, around, line, above })) {
+      if (!applies || applies({ span, lead, around, line, above })) {
         spans.push({ start, end, reason });
       }
     }

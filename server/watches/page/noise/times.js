@@ -1,11 +1,5 @@
 import { EDGE, finderOf, wordsOf } from "../patterns.js";
-import {
-  DURATION_PART,
-  LEAD_IN,
-  MOMENT,
-  TIME_AGO,
-  TIME_OF_DAY,
-} from "./calendar.js";
+import { DURATION_PART, TIME_AGO, momentAt } from "./calendar.js";
 
 const RECENTLY =
   wordsOf(`just now, moments ago, today, yesterday, last (?:week|month|year),
@@ -30,7 +24,6 @@ const ANNOUNCES =
   finderOf(`will, shall, effective, takes? effect, next, deadline, scheduled,
   (?:closed?|closes|opens?|cancell?ed|suspended|valid|applies|available) as, must,
   nächste, prochaine, próxima`);
-const HAS_TIME = new RegExp(TIME_OF_DAY, "i");
 
 const TICKING = String.raw`(?:(?:${DURATION_PART})?\d\d?:\d\d:\d\d|(?=\d)(?:${DURATION_PART}){2,4})`;
 const ENDS_IN =
@@ -42,19 +35,24 @@ const YEARS = `${EDGE}${YEAR}(?: ?[-–—] ?(?:${YEAR}|\\d\\d))?${EDGE}`;
 export const TIME_RULES = [
   {
     reason: "Relative time",
+    needsNoDigit: true,
     pattern: `(${TIME_AGO}|${RECENTLY})`,
     applies: ({ lead }) => !SETS_A_LIMIT.test(lead),
   },
   {
     reason: "Clock",
-    pattern: `${NOW}(?: is)?${LEAD_IN}(${MOMENT})`,
+    pattern: NOW,
+    spanAfter: momentAt,
     applies: ({ around }) => !ANNOUNCES.test(around),
   },
   {
     reason: "Clock",
-    pattern: `${FRESHNESS}${LEAD_IN}(${MOMENT})`,
-    applies: ({ span, around }) =>
-      HAS_TIME.test(span) && !ANNOUNCES.test(around),
+    pattern: FRESHNESS,
+    spanAfter(line, position) {
+      const moment = momentAt(line, position);
+      return moment?.hasTime ? moment : null;
+    },
+    applies: ({ around }) => !ANNOUNCES.test(around),
   },
   { reason: "Countdown", pattern: `${ENDS_IN}:? (${TICKING})` },
   { reason: "Countdown", pattern: `${EDGE}(${TICKING}) ?(?:left|remaining)` },

@@ -28,14 +28,14 @@ function whyNotFound({ selector }, rivals) {
 }
 
 function readNumber(outline, watch, baseline) {
-  const { amount, memory, rivals } = findNumber(
+  const { amount, remember, rivals } = findNumber(
     outline,
     watch.selector,
     baseline?.state,
   );
   const reading = amount && {
     value: plainDecimal(amount.value),
-    state: memory,
+    state: remember(),
     excerpt: excerptOf(outline, amount),
   };
   if (baseline) return reading ?? goneError(nameOf(watch), rivals, baseline);

@@ -21,6 +21,10 @@ const CURRENCY_AFTER = new RegExp(
   String.raw`^(?:[.,][-–]{1,2})?\s?(\p{Sc}|[円元원]|(?:${CODES}|${TRAILING})(?!\p{L}))|^[,:][-–]`,
   "u",
 );
+const MILLS = /KWD|BHD|OMR|JOD|TND/;
+// "31.500" has no reason for its last zero, unless the currency has mills.
+const ROUND_THOUSANDS = /\d\d[.,]\d\d0/;
+const DOT_WITHOUT_ENGLISH_SIGN = /^(?![A-Z]{0,3}[$£€]).*\d\.\d/;
 const RANGE_DASH = /^ ?[-–—~～] ?$/;
 const CURRENCY_MAX_CHARS = 12;
 // "119. 95" and "19€99", as text comes out when the cents are set apart.
@@ -71,21 +75,21 @@ export const amountsOn = oncePerOutline(({ text, page }) => {
 
 /** Prices come first: templates leave `lang` at "en" and ratings at "4.5". */
 function conventionOf(amounts, language) {
-  const prices = amounts.filter((amount) => amount.currency);
-  const round = prices.find(
-    (price) => price.ambiguous && isRoundThousands(price),
-  );
+  const doubtful = amounts.filter((a) => a.ambiguous && a.currency);
+  const alike = amounts.filter((a) => a.currency === doubtful[0]?.currency);
+  const groupedBy = (sign) => {
+    const price = doubtful.find(
+      (a) => sign.test(a.text) && !MILLS.test(a.text),
+    );
+    return price && (/\d\.\d/.test(price.text) ? "," : ".");
+  };
   return (
-    decimalMarkOf(prices) ??
-    (round && (/\d\.\d/.test(round.text) ? "," : ".")) ??
+    groupedBy(ROUND_THOUSANDS) ??
+    decimalMarkOf(alike) ??
+    groupedBy(DOT_WITHOUT_ENGLISH_SIGN) ??
     decimalMarkOf([], language) ??
     decimalMarkOf(amounts)
   );
-}
-
-/** "31.500" has no reason for its last zero, unless the currency has mills. */
-function isRoundThousands({ text, currency }) {
-  return /\d\d[.,]\d\d0/.test(text) && !/KWD|BHD|OMR|JOD|TND/.test(currency);
 }
 
 function withCurrency(text, number, taken) {

@@ -1,12 +1,19 @@
 import { cutText, oneLine } from "../../../policy/text.js";
-import { namesOf, spoken, uniqueHooksOf } from "./anchors.js";
 import { labelsOf } from "./labels.js";
-import { WITHIN, stemsOf } from "./locate.js";
-import { rangeOf, sizeOf, textIn } from "./outline.js";
+import { WITHIN, isPlainlyCss } from "./locate.js";
+import { namesOf, spoken, uniqueHooksOf } from "./names.js";
+import {
+  elementAt,
+  holds,
+  lineage,
+  rangeOf,
+  sizeOf,
+  textIn,
+} from "./outline.js";
 import { headingOver } from "./sections.js";
 import { distanceFromTitle, isElsewhere } from "./shop/product.js";
 import { shownPricesOn } from "./shop/shownPrices.js";
-import { nameKey } from "./words.js";
+import { nameKey, stemsOf } from "./words.js";
 
 const CANDIDATES_MAX = 8;
 /** Each try searches the page, so their number is fixed. */
@@ -15,6 +22,7 @@ const SOURCE_MAX_ITEMS = 2000;
 const LABEL_MAX_CHARS = 60;
 const TEXT_MAX_CHARS = 120;
 const HOOKED_MAX_CHARS = 200;
+const CELL_DEPTH_MAX = 8;
 const FORM_WEIGHTS = { field: 3, heading: 3, text: 0 };
 
 /**
@@ -28,6 +36,7 @@ export function candidatesOn(outline, { wanted, numeric = false, read }) {
     { selectors: ["price"], weight: 8 },
     { selectors: ["stock"], weight: 7 },
     ...sectionPrices(outline),
+    ...cellsOfRow(outline, wanted),
     ...labelled(outline, numeric),
     ...hooked(outline, numeric),
   ]
@@ -50,7 +59,7 @@ export function candidatesOn(outline, { wanted, numeric = false, read }) {
 }
 
 function offer(selector, text) {
-  const name = /^[#.[]/.test(selector)
+  const name = isPlainlyCss(selector)
     ? nameKey(selector.replace("data-testid", ""))
     : selector;
   return {
@@ -63,15 +72,12 @@ function offer(selector, text) {
 function rankOf(outline, { selectors, weight, range }, wantedWords) {
   const name = selectors[0].toLowerCase();
   // The first letters are enough, which forgives endings and many typing slips.
-  const shared = wantedWords.filter((word) => name.includes(word.slice(0, 4)));
-  if (!range) return weight + 10 * shared.length;
+  const begun = wantedWords.filter((word) => name.includes(word.slice(0, 4)));
+  const whole = begun.filter((word) => name.includes(word));
+  const fit = weight + 10 * begun.length + 3 * whole.length;
+  if (!range) return fit;
   const nearness = 1000 / (1000 + distanceFromTitle(outline, range));
-  return (
-    weight +
-    10 * shared.length +
-    2 * nearness -
-    (isElsewhere(outline, range) ? 2 : 0)
-  );
+  return fit + 2 * nearness - (isElsewhere(outline, range) ? 2 : 0);
 }
 
 function sectionPrices(outline) {
@@ -84,6 +90,27 @@ function sectionPrices(outline) {
     range: heading,
     weight: 3.5,
   }));
+}
+
+/** Someone who named a table's row may mean one of its columns. */
+function cellsOfRow(outline, wanted) {
+  const labels = labelsOf(outline);
+  const key = nameKey(wanted ?? "");
+  const row = labels.find((label) => label.key === key);
+  const table = lineage(
+    row && elementAt(outline, row.start),
+    CELL_DEPTH_MAX,
+  ).find(({ name }) => name === "table");
+  if (!table) return [];
+  return labels
+    .filter(({ form }) => form === "column")
+    .filter((column) => holds(rangeOf(outline, table), column))
+    .slice(0, CANDIDATES_MAX)
+    .map((column) => ({
+      selectors: [spoken(row) + WITHIN + spoken(column)],
+      range: row,
+      weight: 2.5,
+    }));
 }
 
 function labelled(outline, numeric) {

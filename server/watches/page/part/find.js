@@ -1,62 +1,85 @@
 import { trackPart } from "./anchors.js";
-import { locate } from "./locate.js";
+import { EXACT_WAYS, locate } from "./locate.js";
 import { priceWithin, productPriceOn } from "./shop/price.js";
+import { titleOf } from "./shop/product.js";
 import { stockOn } from "./shop/stock.js";
 import { pricedThing, subjectOf } from "./subject.js";
+import { hasWords, nameKey, stemsOf } from "./words.js";
 
 /**
- * What a watch's selector names on a page: `{type, found, memory}`, where `type`
- * is "price", "stock" or "text", or `{rivals}` when there is not exactly one
- * such thing. Given the `memory` of the last reading, it looks for the same
- * thing again and settles for nothing less.
+ * What a watch's selector names on a page: `{type, found, remember()}`, where
+ * `type` is "price", "stock" or "text", or `{rivals}` when there is not exactly
+ * one such thing. Given the `memory` that the last reading's `remember` gave,
+ * it looks for the same thing again and settles for nothing less.
  */
 export function findPart(outline, selector, memory) {
   const mayBe = (type) => !memory || memory.type === type;
-  const price = mayBe("price") && findPrice(outline, selector, memory);
-  if (price) {
-    const { text, value, sure = false } = price;
-    return {
-      type: "price",
-      found: price,
-      memory: { type: "price", text, value, sure },
-    };
-  }
-  const stock =
-    mayBe("stock") && subjectOf(selector) === "stock" && stockOn(outline);
-  if (stock) return { type: "stock", found: stock, memory: { type: "stock" } };
-  if (!mayBe("text")) return { rivals: [] };
+  return (
+    (mayBe("price") && findPrice(outline, selector, memory)) ||
+    (mayBe("stock") && findStock(outline, selector)) ||
+    (mayBe("text") && findText(outline, selector, memory)) || { rivals: [] }
+  );
+}
 
-  const { part, anchors, rivals } = trackPart(
+function finding(type, found, notes = () => ({})) {
+  return { type, found, remember: () => ({ type, ...notes() }) };
+}
+
+function findStock(outline, selector) {
+  const stock = subjectOf(selector) === "stock" && stockOn(outline);
+  return stock && finding("stock", stock);
+}
+
+function findText(outline, selector, memory) {
+  const { part, loose, takeAnchors, rivals } = trackPart(
     outline,
     selector,
     memory?.anchors,
   );
   if (!part) return { rivals };
   // Some line with the word "price" in it is not the price.
-  if (subjectOf(selector) && anchors.loose) return { rivals: [] };
-  return { type: "text", found: part, memory: { type: "text", anchors } };
+  if (subjectOf(selector) && loose) return null;
+  return finding("text", part, () => ({ anchors: takeAnchors() }));
 }
 
 function findPrice(outline, selector, memory) {
-  const price =
-    subjectOf(selector) === "price"
-      ? productPriceOn(outline)
-      : priceOfThing(outline, selector);
-  if (!price || !memory) return price;
+  const { price, place } = memory
+    ? priceAt(outline, memory.place)
+    : firstPrice(outline, selector);
+  if (!price) return null;
+  const { text, sure = false } = price;
   // The rest of the page must not change how the same "3.350" is read.
-  if (price.text === memory.text) return { ...price, value: memory.value };
-  const isStandIn = memory.sure && !price.sure && price.value !== memory.value;
-  return isStandIn ? null : price;
+  const { value } = text === memory?.text ? memory : price;
+  const isStandIn = memory?.sure && !sure && value !== memory.value;
+  if (isStandIn) return null;
+  const notes = () => ({ text, value, sure, place });
+  return finding("price", { ...price, value }, notes);
 }
 
-function priceOfThing(outline, selector) {
+/** "Team price" is a label, the price under "Team", or that of a product so named. */
+function firstPrice(outline, selector) {
+  if (subjectOf(selector) === "price") return priceAt(outline, null);
   const thing = pricedThing(selector);
-  if (!thing) return null;
-  const named = locate(outline, selector, { exactly: true }).parts;
-  const prices = (named.length > 0 ? named : locate(outline, thing).parts)
-    .map((part) => priceWithin(outline, part))
-    .filter(Boolean);
-  return prices.every(({ value }) => value === prices[0].value)
-    ? prices[0]
-    : null;
+  if (!thing) return {};
+  const title = nameKey(titleOf(outline).text);
+  const isProduct = hasWords(title, stemsOf(nameKey(thing)));
+  const places = [
+    { name: selector, ways: EXACT_WAYS },
+    ...(title === nameKey(thing) ? [] : [{ name: thing, ways: EXACT_WAYS }]),
+    isProduct ? null : { name: thing },
+  ];
+  for (const place of places) {
+    const found = priceAt(outline, place);
+    if (found.price) return found;
+  }
+  return {};
+}
+
+/** The one price under a name, or with no place that of the page's product. */
+function priceAt(outline, place) {
+  if (!place) return { price: productPriceOn(outline), place };
+  const { parts, ways } = locate(outline, place.name, place.ways);
+  const prices = parts.flatMap((part) => priceWithin(outline, part) ?? []);
+  const areOne = prices.every(({ value }) => value === prices[0].value);
+  return { price: areOne && prices[0], place: { name: place.name, ways } };
 }

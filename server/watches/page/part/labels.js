@@ -9,6 +9,7 @@ import {
   textIn,
 } from "./outline.js";
 import { headingsOf } from "./sections.js";
+import { addRow } from "./tables.js";
 import { nameKey } from "./words.js";
 
 const LABEL_MAX_CHARS = 100;
@@ -17,7 +18,6 @@ const LEADING_LABEL =
   /^([^:：=]{1,60}?)(?::(?!\/\/|\d\d)|(?<!\d):(?=\d)|：| ?= ?)/;
 const CAPTIONS = new Set(["caption", "summary", "legend"]);
 const CONTROLS = new Set(["a", "button", "option", "nav"]);
-const CELLS = new Set(["td", "th"]);
 const WRAPPERS_MAX = 4;
 
 /**
@@ -65,44 +65,6 @@ export const labelsOf = oncePerOutline((outline) => {
   }
   return [...labels.values()].sort((a, b) => a.start - b.start);
 });
-
-function cellsOf(outline, row) {
-  return row.children.filter(
-    (cell) => CELLS.has(cell.name) && outline.ranges.has(cell),
-  );
-}
-
-function addRow(outline, row, add) {
-  const cells = cellsOf(outline, row);
-  if (cells.length < 2) return;
-  const ranges = cells.map((cell) => rangeOf(outline, cell));
-  if (row.parent.name === "thead" || cells.every(({ name }) => name === "th")) {
-    ranges.forEach((range, index) =>
-      add(range, "column", () => columnUnder(outline, row, index)),
-    );
-    return;
-  }
-  // A row may hold several pairs, or start with a rank or an icon.
-  const headers = ranges.filter((_, index) => cells[index].name === "th");
-  const firstWords = ranges.find((range) =>
-    /\p{L}/u.test(textIn(outline, range)),
-  );
-  const names =
-    headers.length > 0 ? headers : [ranges[0], firstWords ?? ranges[0]];
-  names.forEach((name, index) => {
-    const end = headers[index + 1]?.start ?? ranges.at(-1).end;
-    if (name.end < end) add(name, "field", () => [{ start: name.end, end }]);
-  });
-}
-
-function columnUnder(outline, header, index) {
-  const table = lineage(header, 3).find(({ name }) => name === "table");
-  return (table?.children ?? [])
-    .flatMap((child) => (child.name === "tr" ? child : (child.children ?? [])))
-    .filter((row) => row.name === "tr" && row !== header)
-    .flatMap((row) => cellsOf(outline, row)[index] ?? [])
-    .map((cell) => rangeOf(outline, cell));
-}
 
 function definitionsOf(outline, term) {
   const definitions = [];

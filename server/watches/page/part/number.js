@@ -1,11 +1,11 @@
 import { amountsOn } from "./amounts.js";
 import { findPart } from "./find.js";
-import { locate, stemsOf } from "./locate.js";
+import { locate } from "./locate.js";
 import { holds, lineAt, textIn } from "./outline.js";
 import { priceWithin, productPriceOn } from "./shop/price.js";
 import { buyButtonOf, isElsewhere } from "./shop/product.js";
 import { subjectOf } from "./subject.js";
-import { nameKey } from "./words.js";
+import { nameKey, stemsOf } from "./words.js";
 
 const CONTEXT_CHARS = 60;
 const OUT_OF = /^ ?(?:\/|of|out of) ?$/;
@@ -13,19 +13,20 @@ const LINKING_WORDS = /(?: (?:is|are|was|at|now|currently|stands))+$/;
 
 /**
  * The one number that a selector names, or without a selector the page's only
- * one: `{amount, memory}`. Otherwise `{rivals}`, the numbers that it might be.
+ * one: `{amount, remember}`. Otherwise `{rivals}`, the numbers that it might be.
  */
 export function findNumber(outline, selector, memory) {
-  const { amounts, part } = selector
-    ? namedNumbers(outline, selector, memory?.part)
-    : { amounts: pageNumbers(outline) };
+  const name = memory ? memory.name : (selector ?? impliedName(outline));
+  const { amounts, remember } = name
+    ? namedNumbers(outline, name, memory?.part)
+    : { amounts: amountsOn(outline).filter((a) => !isElsewhere(outline, a)) };
   if (!areOne(amounts)) return { rivals: amounts };
-  const [{ text, value }] = amounts;
+  const { text } = amounts[0];
   // The rest of the page must not change how the same "3.350" is read.
-  const settled = text === memory?.text ? memory.value : value;
+  const { value } = text === memory?.text ? memory : amounts[0];
   return {
-    amount: { ...amounts[0], value: settled },
-    memory: { part, text, value: settled },
+    amount: { ...amounts[0], value },
+    remember: () => ({ name, text, value, part: remember?.() }),
   };
 }
 
@@ -33,24 +34,29 @@ function areOne(amounts) {
   return new Set(amounts.map(({ value }) => value)).size === 1;
 }
 
-function pageNumbers(outline) {
+/** On a product's page, "drops below 50" speaks of the price. */
+function impliedName(outline) {
   const price = productPriceOn(outline);
-  if (price?.declared || (price?.sure && buyButtonOf(outline))) return [price];
-  return amountsOn(outline).filter((amount) => !isElsewhere(outline, amount));
+  const isShop = price?.declared || (price?.sure && buyButtonOf(outline));
+  return isShop ? "price" : null;
 }
 
 function namedNumbers(outline, selector, memory) {
   // "Stock below 5" asks for a count, not for whether there is any.
-  if (subjectOf(selector) !== "stock") {
-    const { type, found, memory: part } = findPart(outline, selector, memory);
-    if (type === "price") return { amounts: [found], part };
-    if (found) return { amounts: numbersIn(outline, found, selector), part };
+  if (subjectOf(selector) !== "stock" && memory?.type !== "places") {
+    const { type, found, remember } = findPart(outline, selector, memory);
+    if (found) {
+      const amounts =
+        type === "price" ? [found] : numbersIn(outline, found, selector);
+      return { amounts, remember };
+    }
     if (memory || subjectOf(selector)) return { amounts: [] };
   }
   // Of several places with this name, perhaps only one has a number.
-  const { parts } = locate(outline, selector);
+  const { parts, ways } = locate(outline, selector, memory?.ways);
   return {
     amounts: parts.flatMap((part) => numbersIn(outline, part, selector)),
+    remember: () => ({ type: "places", ways }),
   };
 }
 

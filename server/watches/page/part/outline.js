@@ -1,11 +1,12 @@
 import { isHidden } from "../hidden.js";
+import { markupWords } from "./words.js";
 
 const UNSEEN = /[\p{Cc}\p{Cf}]/gu;
 const WORD_END = /[\p{L}\d]$/u;
 const WORD_START = /^[\p{L}\d\p{Sc}]/u;
-const CENTS = /^\d\d(?!\d|[.,]\d)\D{0,5}$/;
+const CENTS = /^\d\d(?!\d|[.,]\d)[^\d%]{0,5}$/;
 const WHOLE_AMOUNT_END = /(?:^|[^\d.,])\d+([.,]\d{3})*$/;
-const CENTS_CLASS = /cents?\b|fraction|decimal|penny|pence|\bsup/i;
+const CENTS_CLASS = /\bcents?\b|fraction|decimal|penny|pence|\bsup/i;
 const TAIL_CHARS = 24;
 
 /**
@@ -59,10 +60,9 @@ export function outlinePage(page) {
 
 /** Style sheets set apart what the markup runs together, and raise the cents. */
 function jointBetween(left, gap, right) {
-  const { name, attribs } = right.element;
   if (left.element === right.element) return gap;
   const tail = left.text.slice(-TAIL_CHARS);
-  if (CENTS.test(right.text) && CENTS_CLASS.test(`${name} ${attribs?.class}`)) {
+  if (CENTS.test(right.text) && mayHoldCents(right, left)) {
     const whole = WHOLE_AMOUNT_END.exec(tail);
     if (whole) return whole[1]?.startsWith(".") ? "," : ".";
   }
@@ -73,6 +73,16 @@ function jointBetween(left, gap, right) {
   const digitsMeet = /\d$/.test(tail) && /^\d/.test(right.text);
   const wordsMeet = WORD_END.test(tail) && WORD_START.test(right.text);
   return digitsMeet || (areSiblings && wordsMeet) ? " " : "";
+}
+
+function mayHoldCents({ text, element }, left) {
+  const wordsOf = (node) =>
+    node?.attribs ? `${node.name} ${markupWords(node)}` : "";
+  const isInSamePrice =
+    !/^\d\d \p{L}{3}/u.test(text) &&
+    [left.element, left.element.parent].includes(element.parent) &&
+    wordsOf(element.parent).includes("price");
+  return isInSamePrice || CENTS_CLASS.test(wordsOf(element));
 }
 
 /** Wraps a function of an outline so that it runs once for each. */
@@ -128,4 +138,20 @@ export function lineage(element, count) {
     if (elements.push(node) === count) break;
   }
   return elements;
+}
+
+export const overlaps = (one, other) =>
+  one.start < other.end && other.start < one.end;
+
+/** The ranges of the matching `elements`, given in page order, less those inside another. */
+export function outermost(outline, elements, matches = () => true) {
+  const found = [];
+  let covered = 0;
+  for (const element of elements) {
+    const range = outline.ranges.get(element);
+    if (range.start < covered || !matches(element)) continue;
+    found.push(range);
+    covered = range.end;
+  }
+  return found;
 }

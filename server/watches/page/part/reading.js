@@ -1,5 +1,7 @@
 import { cutText, oneLine } from "../../../policy/text.js";
+import { parseJson } from "../../json/parse.js";
 import { readPage } from "../document.js";
+import { SelectorTooSlow } from "./css.js";
 import { lineAt, outlinePage, textIn } from "./outline.js";
 import { subjectOf } from "./subject.js";
 
@@ -13,8 +15,7 @@ const QUOTED_MAX_CHARS = 80;
  * metadata may hold a price or the stock.
  */
 export function readOutline(response, watch, baseline, read) {
-  const { page, shell, unreadable } = readPage(response);
-  if (page && !baseline && isJson(page.text)) {
+  if (!baseline && parseJson(response).document instanceof Object) {
     return {
       becomes: {
         kind: "json_threshold",
@@ -23,12 +24,21 @@ export function readOutline(response, watch, baseline, read) {
       },
     };
   }
-  if (page) return read(outlinePage(page), watch, baseline);
-  const declared =
-    shell &&
-    subjectOf(watch.selector ?? "price") &&
-    read(outlinePage(shell), watch, baseline);
-  return declared && !declared.error ? declared : unreadable;
+  const { page, shell, unreadable } = readPage(response);
+  try {
+    if (page) return read(outlinePage(page), watch, baseline);
+    const declared =
+      shell &&
+      subjectOf(watch.selector ?? "price") &&
+      read(outlinePage(shell), watch, baseline);
+    return declared && !declared.error ? declared : unreadable;
+  } catch (error) {
+    if (!(error instanceof SelectorTooSlow)) throw error;
+    return {
+      error:
+        "This selector takes too long on this page. Use an id, a class or a heading.",
+    };
+  }
 }
 
 /** What the page is about, for a notification to name. */
@@ -63,13 +73,4 @@ export function ambiguityWarnings({ ambiguous, text, value }) {
   return [
     `Nothing on the page says how “${text}” is meant. It is read as ${value}.`,
   ];
-}
-
-function isJson(text) {
-  if (!/^[[{]/.test(text)) return false;
-  try {
-    return Boolean(JSON.parse(text));
-  } catch {
-    return false;
-  }
 }

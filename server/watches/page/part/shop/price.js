@@ -22,9 +22,7 @@ export const productPriceOn = oncePerOutline((outline) => {
   const declared = declaredPrice(outline, shown, best);
   if (declared)
     return { ...declared, ambiguous: false, sure: true, declared: true };
-  return best
-    ? { ...best, sure: best.score >= SURE_SCORE, declared: false }
-    : null;
+  return best ? { ...best, declared: false } : null;
 });
 
 /** The one selling price in a part of the page, or null. */
@@ -53,7 +51,9 @@ function ranked(outline) {
           ? 1.5 * nearness(button.start - price.end, NEAR_BUTTON_CHARS)
           : 0);
       if (!price.struck && price.score >= PLAUSIBLE_SCORE) ahead += 1;
-      return { ...price, score: price.score + place };
+      const score = price.score + place;
+      const sure = price.score >= PLAUSIBLE_SCORE && score >= SURE_SCORE;
+      return { ...price, score, sure };
     })
     .sort((a, b) => b.score - a.score);
 }

@@ -6,7 +6,8 @@ export const PRICE = anyPhrase(`price, preis, prix, precio, prezzo, preço,
   售价, 售價, 特價, 特价, 網路價, 優惠價, 판매가, 가격`);
 
 export const CURRENT = anyPhrase(`now, only, sale, our price, your price,
-  special price, current price, jetzt, nur, maintenant, ahora, ora, por, nu,
+  special price, current price, discount* price,
+  jetzt, nur, maintenant, ahora, ora, por, nu,
   teraz, naša cena, naše cena, сейчас, 特價, 特价, 優惠價, 现价`);
 
 export const FORMER = anyPhrase(`was, rrp, msrp, mrp, m.r.p, list price, retail

@@ -17,7 +17,7 @@ import { BUY, OTHER_PRODUCTS } from "./priceWords.js";
 
 const TITLE_MAX_CHARS = 250;
 const HEADING_MAX_CHARS = 80;
-const BUTTON_MAX_CHARS = 40;
+const BUTTON_MAX_CHARS = 80;
 const CARD_MAX_CHARS = 600;
 const BUY_MARKUP = /add ?(?:to)? ?(?:cart|basket|bag)/;
 const SURROUNDING_TAGS = new Set(["nav", "footer", "select"]);

@@ -8,86 +8,17 @@ import {
   rangeOf,
   sizeOf,
 } from "../outline.js";
-import { anyPhrase, markupWords } from "../words.js";
-import {
-  BEFORE_TAX,
-  BUY,
-  CURRENT,
-  FORMER,
-  INSTALMENT,
-  OTHER_SUM,
-  PRICE,
-} from "./priceWords.js";
-import { leadsAway } from "./product.js";
+import { markupWords } from "../words.js";
+import { isBarePrice, isStruck, scoreOf } from "./evidence.js";
+import { PRICE } from "./priceWords.js";
 
 const CONTEXT_CHARS = 40;
 const WRAPPERS_MAX = 5;
 /** An element with more text than this describes more than the price in it. */
 const WRAPPER_MAX_CHARS = 80;
-const PROSE_MIN_CHARS = 140;
-
-const PRICE_MARKUP =
-  /price|preis|prix|precio|prezzo|preco|prijs|\bpris|\bcena|fiyat|\bcost\b/;
-const CURRENT_MARKUP = anyPhrase(
-  "current, final, special, sale, sales, now, new, our, actual, main, offer, selling, saleprice, ourprice",
-);
-const FORMER_MARKUP = anyPhrase(
-  "old*, was, before, previous, original, compare*, rrp, msrp, mrp, uvp, list price, listprice, retail, market",
-);
-const STRUCK_MARKUP = anyPhrase("strike*, line through, linethrough, crossed");
-const OTHER_MARKUP = anyPhrase(
-  "shipping, delivery, saving*, save, instal*, financ*, monthly, credit, unit price, per unit, coupon, points, percent*, qty, quantity, rating",
-);
-const PER_UNIT =
-  /^\W{0,3}(?:\/|per |pro |par |a |al )\s?(?:\d+ ?)?(?:k?g|m?l|lit(?:re|er)|oz|lb|mo|mth|month|monat|mois|mes|mese|мес|кг)(?![a-z])/;
-const NOT_MONEY = /^\s?(?:%|[x×折]|(?!in[ck]|ex|each)\p{L})/u;
-const TIMES = /\d ?[x×] ?$/;
-const INCLUDED = /\b(?:in[ck]l|with|after)\b/;
-
-/** What speaks for and against an amount being the price that a buyer pays. */
-const EVIDENCE = [
-  [3, ({ currency }) => currency],
-  [2, ({ markup }) => PRICE_MARKUP.test(markup)],
-  [2, ({ label }) => PRICE.test(label)],
-  [
-    1,
-    ({ markup, label }) => CURRENT_MARKUP.test(markup) || CURRENT.test(label),
-  ],
-  [
-    0.5,
-    ({ wrappers }) =>
-      wrappers.some(({ name }) => /^(?:h\d|b|strong|ins|big)$/.test(name)),
-  ],
-  [-2.5, ({ markup }) => FORMER_MARKUP.test(markup)],
-  [-3.5, ({ label }) => FORMER.test(label)],
-  [-3, ({ markup }) => OTHER_MARKUP.test(markup)],
-  [
-    -8,
-    ({ label }) =>
-      OTHER_SUM.test(label) &&
-      ![BUY, CURRENT, INCLUDED].some((words) => words.test(label)),
-  ],
-  [
-    -8,
-    ({ after }) =>
-      OTHER_SUM.exec(after)?.index <= 1 &&
-      !/incl|free|gratu|gratis|frei|offert/.test(after),
-  ],
-  [
-    -5,
-    ({ label, after }) =>
-      INSTALMENT.test(`${label} ${after.slice(0, 16)}`) || TIMES.test(label),
-  ],
-  [-1.5, ({ endsRange }) => endsRange],
-  [-2, ({ after }) => PER_UNIT.test(after)],
-  [
-    -2.5,
-    ({ label, after }) =>
-      BEFORE_TAX.test(label) || BEFORE_TAX.exec(after)?.index <= 2,
-  ],
-  [-2, ({ wrappers }) => wrappers.some(leadsAway)],
-  [-2.5, ({ line }) => sizeOf(line) >= PROSE_MIN_CHARS],
-];
+// "20% off" and "Free shipping" say nothing of the amount after them.
+const PHRASE_END =
+  /[!|•·]|[a-z]{5}\. |%(?: \p{L}+)?\W*$|free (?:shipping|delivery)\s*$/u;
 
 /**
  * The amounts on a page that may be prices, each with `struck` and a `score`
@@ -102,10 +33,7 @@ export const shownPricesOn = oncePerOutline((outline) => {
     const context = contextOf(outline, amount, previousEnd);
     if (!amount.currency && !isBarePrice(context)) continue;
     previousEnd = amount.end;
-    const score = EVIDENCE.reduce(
-      (sum, [weight, applies]) => (applies(context) ? sum + weight : sum),
-      0,
-    );
+    const score = scoreOf(context);
     const price = { ...asPrice(amount), score, struck: isStruck(context) };
     const dearer =
       prices.length > 0 && dearerOfPair(outline, prices.at(-1), price);
@@ -146,12 +74,11 @@ function contextOf(outline, amount, previousEnd) {
     endsRange,
     line,
     wrappers,
+    runsOn:
+      elementAt(outline, end - 1) === elementAt(outline, end + 1) ||
+      !/^ ?\p{Lu}\p{Ll}{3}/u.test(text.slice(end, end + 5)),
     markup: wrappers.map(markupWords).join(" "),
-    label: text
-      .slice(from, start)
-      .toLowerCase()
-      .split(/[!|•·]|[a-z]{5}\. /)
-      .at(-1),
+    label: text.slice(from, start).toLowerCase().split(PHRASE_END).at(-1),
     after: text
       .slice(end, end + CONTEXT_CHARS)
       .split("\n")[0]
@@ -174,20 +101,4 @@ function labelStart(outline, line, start) {
         rangeOf(outline, element).end === previous.end,
     );
   return isLabel ? previous.start : line.start;
-}
-
-function isBarePrice({ markup, label, after }) {
-  if (NOT_MONEY.test(after)) return false;
-  return PRICE_MARKUP.test(markup) || PRICE.test(label.slice(-10));
-}
-
-function isStruck({ wrappers, markup }) {
-  return (
-    STRUCK_MARKUP.test(markup) ||
-    wrappers.some(
-      ({ name, attribs }) =>
-        /^(?:del|s|strike)$/.test(name) ||
-        /line-through/i.test(attribs.style ?? ""),
-    )
-  );
 }

@@ -12,6 +12,7 @@ import {
 import {
   BARE_IN_STOCK,
   IN_STOCK,
+  NONE_IN_STOCK,
   ON_ORDER,
   OUT_OF_STOCK,
   STOCK_WORDING,
@@ -88,6 +89,7 @@ function isBrief(text) {
 
 function levelSaidBy(text) {
   const words = foldPageText(text);
+  if (NONE_IN_STOCK.test(words)) return OUT_OF_STOCK;
   const said = [...STOCK_WORDING].find(([, wording]) => wording.test(words));
   if (said) return OTHER_SUBJECT.test(words) ? null : said[0];
   return BARE_IN_STOCK.test(words) ? IN_STOCK : null;

@@ -12,7 +12,7 @@ export const STOCK_WORDING = new Map([
     stock, 0 in stock, no longer in stock, not currently in stock, unavailable,
     not available, not currently available, not yet available, no longer
     available, discontinued, coming soon, back soon, in stock soon, available
-    soon, when available, when in stock, when back in stock, when it's back,
+    soon, when it's back,
     when it is back, when this is back, cannot be purchased, cannot be ordered,
     ausverkauft, vergriffen, nicht verfügbar, nicht lieferbar, nicht auf lager,
     nicht vorrätig, nicht mehr verfügbar, nicht mehr lieferbar, rupture,
@@ -57,3 +57,7 @@ export const STOCK_WORDING = new Map([
 /** These speak of stock only on their own: not in "Available in three colours". */
 export const BARE_IN_STOCK =
   /(?:^|: )(?:\d+ )?(?:available|verfügbar|disponibles?|disponibile|disponível|beschikbaar|dostępny|διαθέσιμο|tersedia|متوفر|موجود)[.!]?$|\bonly [1-9]\d* left/;
+
+/** "In stock: 0", and "Email me when this item is back in stock". */
+export const NONE_IN_STOCK =
+  /(?:stock|available|availability): ?(?:0|no|none)[.!]?$|\b(?:when|once) (?:[a-z']+ ){0,5}(?:in stock|available)\b/;

@@ -1,7 +1,7 @@
 import { CODE_LIFETIME_MS } from "@webhook-inbox/contract/limits";
 import { MINUTE_MS } from "@webhook-inbox/contract/time";
 import { issueCode, redeemCode } from "../../accounts/codes.js";
-import { refusal } from "../../platform/errors.js";
+import { invalid, refusal } from "../../platform/errors.js";
 import { sendMail } from "../channels/email.js";
 import { editDestination } from "./manage.js";
 import { stateOf } from "./state.js";
@@ -31,7 +31,10 @@ export async function mailConfirmationCode(services, owner, destination) {
 
 export async function confirmDestination(services, destination, code) {
   checkAwaitsCode(services, destination);
-  await redeemCode(services, purposeFor(destination), code);
+  await redeemCode(services, purposeFor(destination), code).catch((error) => {
+    // To a signed-in app, a 401 would mean that it has been signed out.
+    throw error.code === "wrong_code" ? invalid(error.message, "code") : error;
+  });
   return editDestination(services, destination.userId, destination.id, {
     allowed: true,
   });

@@ -9,6 +9,7 @@ import { groupSchedules, readInterval } from "./interval.js";
 import { demoteCommands, groupTitles, quoteSpokenText } from "./literals.js";
 import {
   dropAsides,
+  dropParticiples,
   dropReason,
   groupDurations,
   groupSpokenSelectors,
@@ -48,7 +49,7 @@ const STEPS = [
 export function interpret(sentence) {
   const line = cutText(oneLine(cleanText(sentence)), SENTENCE_MAX_CHARS);
   const target = readTarget(STEPS.reduce((input, step) => step(input), line));
-  const terms = quoteSpokenText(target.terms);
+  const terms = quoteSpokenText(dropParticiples(target.terms));
   const { hint, ...condition } = readCondition(terms, target.url);
   const interval = readInterval(terms);
   const url =

@@ -36,7 +36,7 @@ const FRAME = {
 
 const GRAMMAR = {
   article:
-    "the, a, an, this, that, these, those, my, our, their, its, any, some, his, her, a certain|specific|particular",
+    "the, a, an, this, that, these, those, my, our, their, its, any, some, his, her, all, a certain|specific|particular",
   pronoun:
     "it, they, them, there, i, we, you, he, she, it's, they're, there's, that's, they've, theres, what, someone, somebody, anyone, anybody",
   place:
@@ -71,8 +71,8 @@ const TIME = {
 };
 
 const COMPARISONS = {
-  below: `below, bellow, under, beneath, <, less|lower|fewer|smaller|colder|cheaper than|then, lt, inferior to`,
-  above: `above, over, past, beyond, >, exceed~, surpass~, tops, pass~, gt, superior to,
+  below: `gone? below|under, bellow, beneath, <, less|lower|fewer|smaller|colder|cheaper than|then, lt, inferior to`,
+  above: `gone? above|over|past|beyond, >, exceed~, surpass~, tops, pass~, gt, superior to,
     more|greater|higher|bigger|larger|warmer|hotter than|then, more expensive than`,
   atMost:
     "at most, <=, ≤, no more than, at|to or below|under, less than or equal~ to?, equal to or less|lower than, lte",
@@ -80,7 +80,7 @@ const COMPARISONS = {
     "at least, >=, ≥, no less|fewer than, at|to or above|over, greater|more than or equal~ to?, equal to or greater|more than, gte, reaches|meets or exceeds",
   orLess: "or|and less|lower|fewer|below|under|cheaper",
   orMore: "or|and more|higher|greater|above|over, +",
-  reach: "reach~, hit~, touch~, arrive~ to|at",
+  reach: "reach~, hit~, touch~, arrive~ to|at, get~|got to",
   cross: "cross~",
   equal: "equal~ to?, =, ==, ===, exactly, eq",
   unequal:
@@ -93,21 +93,21 @@ const COMPARISONS = {
 };
 
 const EVENTS = {
-  say: "say~, said, contain~, mention~, reads, include~, states",
+  say: "say~, said, contain~, mention~ of?, reads, include~, states",
   show: "show~, shown, display~, lists, features, reports, reporting, announces",
   appear: `appear~, apear~, reappear~, appearance, show~|pop~|turn~|crop~ up, added, adds, they add|list|announce, listed, visible, present, written, found, exist~`,
   vanish: `disappear~, dissapear~, disapear~, dissappear~, disappearance, vanish~, ${GO} away, gone, remove~, removal,
     missing, absent, lose~, lost, lacks, lifted, cleared, clears, ${GET} rid of, nowhere, deleted, taken|take~|took off|down|away, ${COME} off`,
   change: `change~, chang, chnage~, update~, modified, modify, modifies, modification~, edit~, altered, revise~, revision~,
-    different, differs, difference~, diff~, moves, amend~, amendment~, alteration~, tweak~, compare,
+    different, differs, difference~, diff~, moves, moved, shifts, rescheduled, something|anything happens, someone|anyone touches, amend~, amendment~, alteration~, tweak~, compare,
     report|log|record|spot|catch|notice|find any? changes|updates|edits`,
   back: `back, ${COME} back`,
   inStock: `back? in|into|on stock, in-stock, instock, restock~, re-stock~, available, availible, avaliable, avail,
     can buy|order|purchase, be bought|ordered|purchased, buyable, purchasable, orderable, has|have stock, in or|and out of stock`,
   outOfStock:
-    "out of stock, out-of-stock, sell~|sold|run~ out, sold-out, oos, run~ out of stock",
+    "gone? out of stock, out-of-stock, sell~|sold|run~ out, sold-out, oos, run~ out of stock",
   unavailable: "unavailable",
-  down: `down, gone down, offline, unreachable, unresponsive, unhealthy, dead, die~, crash~, break~, broke, broken, fail~, failure~,
+  down: `down, gone down, gone? offline, unreachable, unresponsive, unhealthy, dead, die~, crash~, break~, broke, broken, fail~, failure~,
     time~ out, timeout~, downtime, fall~ over, inaccessible, ${GO} dark`,
   error: "error~",
   up: `up, gone up, online, live, gone live, alive, reachable, accessible, healthy, recover~, recovery, uptime, up/down,

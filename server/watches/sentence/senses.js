@@ -83,3 +83,16 @@ export function dropReason(terms) {
     !find(terms.slice(start), "address repo quote ask when schedule");
   return isReason ? terms.slice(0, start) : terms;
 }
+
+/** In "the status shown on example.org changes", being shown is not the event. */
+export function dropParticiples(terms) {
+  return terms.filter(
+    (term, index) =>
+      !/(?:ed|n)$/.test(term.word) ||
+      !matchRoles(
+        terms,
+        index - 1,
+        "word|price|quantity|part show|appear|publish|say target change|be|helper",
+      ),
+  );
+}

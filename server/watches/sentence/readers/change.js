@@ -25,8 +25,14 @@ export function readChange(clause) {
   const verb =
     cues.findLast((term) => is(term, "change")) ??
     (find(cues, "part") && cues.find(({ word }) => word === "added"));
-  if (!verb)
-    return find(cues, "new anything publish") ? wholeTarget(clause) : null;
+  if (!verb) {
+    const isNews =
+      find(cues, "new publish") ||
+      (find(cues, "anything") &&
+        !find(cues, "word") &&
+        find(terms, "when ask watch be"));
+    return isNews ? wholeTarget(clause) : null;
+  }
   if (isNegated(terms, verb) && !find(terms, "ensure"))
     return unresolved(HINTS.noChange);
   const name =
@@ -56,6 +62,7 @@ function whatChanges(terms, verb) {
   // In "any small change to the menu", the words before tell its size.
   const isNoun =
     is(next, "to") ||
+    (is(subject[0], "to place") && !find(terms, "part")) ||
     subject.some(({ word }) => /^(?:an?|any|some)$/.test(word));
   if (isNoun && !find(subject, NAMES_A_PART)) return object;
   return nameIn(subject) ?? object;
@@ -85,8 +92,10 @@ function part(clause, name) {
     : { kind: "page_part", selector: name };
 }
 
-function wholeTarget({ shape, cues, terms }) {
+function wholeTarget({ shape, cues, terms, url }) {
   if (shape === "feed" || shape === "statusPage") return { kind: "feed" };
+  if (url && isRepository(url) && /\/(?:releases|tags)\b/.test(url.pathname))
+    return { kind: "releases" };
   const isShorthand = terms.some((term) => is(term, "target") && !term.address);
   if (!isShorthand && !find(terms, "repository")) return { kind: "page_any" };
   return find(cues, "word trouble")

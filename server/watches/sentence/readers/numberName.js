@@ -8,6 +8,8 @@ import {
 } from "../phrases.js";
 import { find, is } from "../terms.js";
 
+export const ABOUT_COST = /cheap|expensive|discount/;
+
 export function isJson({ terms, shape }) {
   if (find(terms, "css") || terms.some(({ word }) => word === "section"))
     return false;
@@ -34,7 +36,9 @@ export function nameOfNumber(clause, { number, predicate }) {
   const { terms } = clause;
   const name =
     nameBefore(terms, predicate[0] ?? number) ?? nameAfter(terms, number);
-  const isPrice = number.isMoney && !find(terms, "price") && !isJson(clause);
+  const isMoney =
+    number.isMoney || predicate.some(({ word }) => ABOUT_COST.test(word));
+  const isPrice = isMoney && !find(terms, "price") && !isJson(clause);
   return isPrice ? moneyName(name) : name;
 }
 

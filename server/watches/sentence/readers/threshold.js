@@ -1,7 +1,7 @@
 import { HINTS, unresolved } from "../hints.js";
 import { isNegated, nameIn, subjectOf, wordsAfter } from "../phrases.js";
 import { find, is, matchRoles } from "../terms.js";
-import { nameOfNumber, numberAt } from "./numberName.js";
+import { ABOUT_COST, nameOfNumber, numberAt } from "./numberName.js";
 
 /** Where a sentence has several of these, the earliest here decides. */
 const COMPARISONS = {
@@ -57,8 +57,7 @@ export function readMovement(clause) {
   if (bound && !find(cues, "change")) return unresolved(HINTS.noNumber);
   const verb = find(cues, "fall rise");
   if (!verb) return null;
-  const isPrice =
-    /cheap|expensive|discount/.test(verb.word) || find(terms, "price");
+  const isPrice = ABOUT_COST.test(verb.word) || find(terms, "price");
   const subject = numberAt(
     clause,
     isPrice ? "price" : nameIn(subjectOf(terms, verb)),

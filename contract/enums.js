@@ -38,6 +38,8 @@ export const WATCH_OPERATORS = ["lt", "gt", "eq", "ne"];
 export const WATCH_INTERVALS_MIN = [5, 15, 60, 1440];
 export const DEFAULT_WATCH_INTERVAL_MIN = 15;
 
+/** What a rule can test, besides `payload.PATH`. */
+export const MESSAGE_FIELDS = ["title", "body", "url", "critical", "event"];
 export const RULE_OPS = [
   "contains",
   "notContains",

@@ -4,7 +4,7 @@ import {
   TITLE_MAX_CHARS,
 } from "@webhook-inbox/contract/limits";
 import { invalid } from "../platform/errors.js";
-import { cleanText, cutText, oneLine } from "./text.js";
+import { cleanText, cutText, isVisible, oneLine } from "./text.js";
 
 function webLink(text) {
   const link = URL.parse(text);
@@ -26,9 +26,8 @@ export function normaliseMessage(input) {
   }
 
   const body = input.body ? cleanText(input.body) : "";
-  const title = oneLine(
-    (input.title && cleanText(input.title)) || body.split("\n", 1)[0],
-  );
+  const given = input.title ? cleanText(input.title) : "";
+  const title = isVisible(given) ? given : body.split("\n").find(isVisible);
   if (!title) throw invalid("Give a title or a body.", "title");
 
   const link = input.url?.trim();
@@ -39,14 +38,13 @@ export function normaliseMessage(input) {
     );
   }
 
+  const event = input.event && oneLine(cleanText(input.event));
   const message = {
-    title: fit("title", title, TITLE_MAX_CHARS),
+    title: fit("title", oneLine(title), TITLE_MAX_CHARS),
     body: fit("body", body, BODY_MAX_CHARS),
     url,
     critical: input.critical === true,
-    event: input.event
-      ? cutText(oneLine(cleanText(input.event)), TITLE_MAX_CHARS)
-      : null,
+    event: event ? cutText(event, TITLE_MAX_CHARS) : null,
   };
   return { message, warnings };
 }

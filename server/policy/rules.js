@@ -1,6 +1,6 @@
 import { createPatternSet } from "./patterns.js";
 import { fieldReader, foldForRules, toNumber } from "./ruleFields.js";
-import { cleanText, cutText } from "./text.js";
+import { cutText } from "./text.js";
 
 const QUOTED_VALUE_MAX_CHARS = 60;
 
@@ -39,10 +39,7 @@ function nameRule({ when }, index) {
     ({ field, op, value }) =>
       `${field} ${OP_WORDS[op]} ${cutText(String(value), QUOTED_VALUE_MAX_CHARS) || "empty"}`,
   );
-  // The name is stored with each card, and PostgreSQL refuses a NUL.
-  return cleanText(
-    `Rule ${index + 1} (${conditions.join(" and ") || "always"})`,
-  );
+  return `Rule ${index + 1} (${conditions.join(" and ") || "always"})`;
 }
 
 /**

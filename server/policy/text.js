@@ -14,6 +14,11 @@ export function cleanText(text) {
     .trim();
 }
 
+/** False for text of only spaces and zero-width marks. */
+export function isVisible(text) {
+  return /[^\s\p{Default_Ignorable_Code_Point}]/u.test(text);
+}
+
 export function oneLine(text) {
   return text.replace(/\s+/g, " ").trim();
 }

@@ -2,7 +2,7 @@ import { MINUTE_MS } from "@webhook-inbox/contract/time";
 import { toJson } from "../platform/database/rows.js";
 import { invalid } from "../platform/errors.js";
 import { checkRules } from "../policy/checkRules.js";
-import { cleanText, oneLine } from "../policy/text.js";
+import { cleanText, isVisible, oneLine } from "../policy/text.js";
 
 function destinationLists({ destinationIds, rules = [] }) {
   return [
@@ -42,7 +42,8 @@ export async function columnsFor({ clock, secrets }, trx, source, wanted) {
 
   if (name !== undefined) {
     columns.name = oneLine(cleanText(name));
-    if (!columns.name) throw invalid("name must not be empty.", "name");
+    if (!isVisible(columns.name))
+      throw invalid("name must not be empty.", "name");
   }
   if (rules !== undefined) {
     checkRules(rules);

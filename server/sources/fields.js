@@ -1,8 +1,8 @@
+import { MESSAGE_FIELDS } from "@webhook-inbox/contract/enums";
 import { RULE_FIELD_MAX_CHARS } from "@webhook-inbox/contract/limits";
 import { childField } from "../policy/ruleFields.js";
 import { recentSends } from "./activity.js";
 
-const MESSAGE_FIELDS = ["title", "body", "url", "critical", "event"];
 const FIELDS_MAX = 300;
 const EXAMPLES_MAX = 5;
 const EXAMPLE_MAX_CHARS = 60;

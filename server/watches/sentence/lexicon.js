@@ -5,7 +5,8 @@
 const GO = "go|goes|going|went|gone";
 const COME = "come~|came";
 const GET = "get~|got";
-const FALL = "drop~|fall~|fell|fallen|dip~|sink~|decrease~|decline~|slip~";
+const FALL =
+  "drop~|fall~|fell|fallen|dip~|sink~|decrease~|decline~|slip~|slide~|plunge~|plummet~|tumble~";
 const ENTRY =
   "post~|entry|entries|article~|episode~|story|stories|video~|blogpost~|headline~|upload~|newsletter~";
 
@@ -48,7 +49,7 @@ const GRAMMAR = {
     "has, have, had, do, does, did, will, would, should, can, start~, begin~, as",
   stay: "stay~, remain, remains, remained, keeps",
   filler:
-    "again, anymore, any more|longer, ever, finally, just, yet, still, even, at all, actually, first, currently, then, whatsoever, in any way, suddenly, eventually, officially, already, somewhere, anywhere, in|on it, always, instead, only, really, also, too, as well",
+    "again, anymore, any more|longer, ever, finally, just, yet, still, even, at all, actually, first, currently, then, whatsoever, in any way, suddenly, eventually, officially, already, somewhere, anywhere, in|on it, significantly, noticeably, slightly, quietly, always, instead, only, really, also, too, as well",
   not: `not, no, no longer|more, never, stop~, cease~, quit~, unless, without, cannot, fail~ to,
     isn't|isnt|aren't|arent|doesn't|doesnt|don't|dont|won't|wont|can't|cant|wasn't|hasn't|didn't,
     anything|something but|except|besides, anything|something? other|else|different than, anything|something? different from|to`,
@@ -87,7 +88,7 @@ const COMPARISONS = {
     "!=, !==, <>, ≠, ne, differs from, change~ away? from, leaves, change~ to something|anything else",
   between: "between, outside",
   fall: `${FALL}, cheaper, reduce~, lower~, cut, slash~, discounted, reduction~`,
-  rise: "rise~, raise, raises, hike~, rose, risen, climb~, increase~, grow~, jump~, spike~, higher, more expensive",
+  rise: "rise~, raise, raises, hike~, rose, risen, climb~, increase~, grow~, jump~, spike~, soar~, surge~, creep~, higher, more expensive",
   currency:
     "$, €, £, ¥, ₹, usd, eur, gbp, chf, cad, aud, inr, jpy, pln, sek, kr, zł, rs, dollar~, euro~, pound~, buck~, quid, yen, rupee~",
 };
@@ -122,7 +123,7 @@ const EVENTS = {
 const THINGS = {
   anything:
     "anything, something, everything, whatever, any thing, any news|activity, content~, stuff, smth",
-  page: "whole|entire? web? page|site, webpage, website, url, link, homepage, endpoint, response, server, service, api, app",
+  page: "whole|entire? web? page|site, webpage, website, url, link, homepage, endpoint, json, response, server, service, api, app",
   part: `section, one|first|second|third|last|top|bottom? part, first|second|third|last section|paragraph|row|line, block, table, row, column, heading, header, paragraph, box, panel, area, element, div, span, selector, css selector?,
     widget, line, portion, tab`,
   label: "button, banner, label, badge, notice, message, sign",

@@ -37,7 +37,12 @@ export function subjectOf(terms, verb) {
   const links = runBefore(terms, verb, `${LINKING} target`);
   const before = terms.slice(0, terms.indexOf(verb) - links.length);
   const start = before.findLastIndex((term) => is(term, `${FRAME} target`));
-  return before.slice(start + 1);
+  const phrase = before.slice(start + 1);
+  // In "the price on example.org wobbles below 5", the subject came before the address.
+  const followsSubject =
+    before[start]?.isPlace && phrase.length === 1 && is(phrase[0], "word");
+  const earlier = followsSubject ? subjectOf(terms, before[start]) : [];
+  return nameIn(earlier) ? earlier : phrase;
 }
 
 /** "The price" in "watch the price on example.org and tell me if it changes". */
@@ -69,8 +74,7 @@ export function awaitsAnEnd(cues) {
 export function mentionsApi(terms) {
   return terms.some(
     (term) =>
-      is(term, "word page target") &&
-      /(?:^| )(?:api|json)(?: |$)/i.test(term.text),
+      is(term, "page target") && /(?:^| )(?:api|json)(?: |$)/i.test(term.text),
   );
 }
 

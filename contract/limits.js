@@ -33,7 +33,7 @@ export const PREVIEW_PAYLOAD_MAX_BYTES = 64 * KB;
 /** Every alert writes one row for each of an account's destinations. */
 export const DESTINATIONS_MAX = 50;
 export const RETRY_DELAYS_MS = [MINUTE_MS, 5 * MINUTE_MS, 30 * MINUTE_MS];
-export const DEVICE_WAIT_MS = 7 * DAY_MS;
+export const DELIVERY_WAIT_MAX_MS = 7 * DAY_MS;
 
 export const TRIAL_NOTIFICATIONS = 10;
 export const CAPPED_WATCHES = 3;

@@ -1,5 +1,5 @@
 import { REACHES } from "@webhook-inbox/contract/enums";
-import { DEVICE_WAIT_MS } from "@webhook-inbox/contract/limits";
+import { DELIVERY_WAIT_MAX_MS } from "@webhook-inbox/contract/limits";
 import { isHeld } from "../policy/reach.js";
 
 const EXPIRED_PER_PASS = 1000;
@@ -51,11 +51,11 @@ export async function nextDueAt(db, destinationId, quiet, now) {
 /** Gives up on some of what has waited too long. True when there may be more. */
 export async function expireOverdue({ db, clock }, destinationIds) {
   const overdue = pendingFor(db, destinationIds)
-    .where("dueAt", "<=", clock.now() - DEVICE_WAIT_MS)
+    .where("dueAt", "<=", clock.now() - DELIVERY_WAIT_MAX_MS)
     .limit(EXPIRED_PER_PASS)
     .select("id");
   const expired = await db("deliveries")
     .whereIn("id", overdue)
-    .update(ended("failed", "The device did not connect within a week."));
+    .update(ended("failed", "It could not be delivered within a week."));
   return expired === EXPIRED_PER_PASS;
 }

@@ -3,14 +3,15 @@ import { CHANNELS } from "./channels/index.js";
 import { createCourier } from "./courier.js";
 import { destinationRoutes } from "./destinations/routes.js";
 import { liveRoutes } from "./live/routes.js";
+import { expireOverdue } from "./pending.js";
 import { createDispatcher } from "./push/dispatch.js";
-import { expireAbsentDevices, wakeDueDevices } from "./push/sweeps.js";
+import { wakeDueDevices } from "./push/wakeDue.js";
 import { deliveryJobOf } from "./queue.js";
 import { createSettler } from "./settle.js";
 
 export async function deliveryRoutes(app) {
   const { services } = app;
-  const { jobs, push } = services;
+  const { db, jobs, push } = services;
   const settle = createSettler(services);
 
   for (const kind of Object.keys(CHANNELS)) {
@@ -24,7 +25,7 @@ export async function deliveryRoutes(app) {
   push.onReachable(createDispatcher(services, settle));
   jobs.add("wake devices", SECOND_MS, () => wakeDueDevices(services));
   jobs.add("expire deliveries", 10 * MINUTE_MS, () =>
-    expireAbsentDevices(services),
+    expireOverdue(services, db("destinations").select("id")),
   );
 
   await app.register(destinationRoutes);

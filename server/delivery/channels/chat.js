@@ -1,3 +1,5 @@
+import { MINUTE_MS } from "@webhook-inbox/contract/time";
+import moment from "moment-timezone";
 import { chatText, escapeForDiscord, escapeForSlack } from "./chatText.js";
 import { postJson } from "./post.js";
 
@@ -14,7 +16,17 @@ function readDiscordRefusal({ status, body }) {
   };
 }
 
-export function deliverToChat(services, destination, { content }) {
+/** A retry can arrive after newer cards, and "Down" must not pass for news. */
+function withAge(content, now) {
+  if (now - content.at < MINUTE_MS) return content;
+  return {
+    ...content,
+    title: `${content.title} (${moment(content.at).from(now)})`,
+  };
+}
+
+export function deliverToChat(services, destination, delivery) {
+  const content = withAge(delivery.content, services.clock.now());
   const url = new URL(services.secrets.unseal(destination.urlEnc));
   const [discordPath] = DISCORD_PATH.exec(url.pathname) ?? [];
   if (!discordPath) {

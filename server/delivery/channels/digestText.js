@@ -1,5 +1,5 @@
-import moment from "moment-timezone";
 import { DAY_MS } from "@webhook-inbox/contract/time";
+import moment from "moment-timezone";
 
 const andMore = (count) => (count > 0 ? `\nand ${count} more` : "");
 

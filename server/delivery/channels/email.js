@@ -46,6 +46,7 @@ export function deliverByEmail(services, destination, { id, content }) {
   return sendMail(services, destination, {
     // The same on every attempt, so that a mailbox can drop a repeat.
     messageId: `<${id}@${new URL(publicUrl).hostname}>`,
+    date: new Date(content.at),
     subject: isDigest ? content.title : headline(content),
     text: [...paragraphs.filter(Boolean), footer].join("\n\n"),
   });

@@ -43,7 +43,7 @@ export async function postJson(
   const final = isGone || status === GONE;
   const said = `${status} ${STATUS_CODES[status] ?? ""}`.trim();
   return {
-    error: `The address answered ${said}${final ? ", so the destination was paused" : ""}.`,
+    error: `The address answered ${said}.`,
     retryAfterMs: waitAskedBy(retryAfter, clock.now()),
     final,
   };

@@ -59,6 +59,8 @@ async function loudest(db, rowsIn) {
 /** One parcel for all that `lateIn(db)` selects, however much, or null. */
 export async function backlogParcel(db, lateIn) {
   const rows = await lateIn(db)
+    // By id alone, PostgreSQL may walk the whole table's index to find none.
+    .orderBy("lateAt", "desc")
     .orderBy("id", "desc")
     .limit(BACKLOG_TITLES * ROWS_PER_CARD_MAX)
     .select("id", "content");

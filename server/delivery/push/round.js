@@ -9,11 +9,11 @@ const UNANSWERED_MAX = 200;
 async function gatherMissed(services, destinationIds) {
   while (await expireOverdue(services, destinationIds));
   const now = services.clock.now();
-  await pendingFor(services.db, destinationIds)
-    .where((early) =>
-      early.where("lateAt", ">", now).orWhere("dueAt", ">", now),
-    )
-    .update({ lateAt: now, dueAt: now });
+  for (const column of ["lateAt", "dueAt"]) {
+    await pendingFor(services.db, destinationIds)
+      .where(column, ">", now)
+      .update(column, now);
+  }
 }
 
 /**

@@ -1,15 +1,13 @@
 import { DEVICE_KINDS } from "@webhook-inbox/contract/enums";
 import { claimRows } from "../../platform/database/claims.js";
-import { expireOverdue } from "../pending.js";
 
 const DEVICES_PER_PASS = 100;
-
-const devicesIn = (db) => db("destinations").whereIn("kind", DEVICE_KINDS);
 
 /** One pass over devices whose retry is due or whose quiet hours are over. */
 export async function wakeDueDevices({ db, clock, push }) {
   const now = clock.now();
-  const due = () => devicesIn(db).where("dueAt", "<=", now);
+  const due = () =>
+    db("destinations").whereIn("kind", DEVICE_KINDS).where("dueAt", "<=", now);
   const rows = await due().limit(DEVICES_PER_PASS);
   if (rows.length === 0) return false;
   // Waking twice is harmless, so it needs no lease: it only has to come first.
@@ -25,8 +23,4 @@ export async function wakeDueDevices({ db, clock, push }) {
     { dueAt: null },
   );
   return rows.length === DEVICES_PER_PASS;
-}
-
-export function expireAbsentDevices(services) {
-  return expireOverdue(services, devicesIn(services.db).select("id"));
 }

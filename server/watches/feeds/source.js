@@ -12,7 +12,7 @@ const OPENING_CHARS = 2000;
 /** A feed's reading; null when the answer is not a feed. */
 export function readFeed(response, baseline) {
   if (response.status > 299) return null;
-  const source = decodeBody(response);
+  const source = decodeFeed(response);
   const error = nestingError(source) ?? entityError(source);
   if (error) return { error };
   const feed = parseEntries(source, response.url);
@@ -21,6 +21,17 @@ export function readFeed(response, baseline) {
     return { error: "The feed is malformed, cut short or nested too deeply." };
   }
   return null;
+}
+
+/**
+ * Old feeds are Latin-1 without saying so. Unlike a page, a feed can be read
+ * again that way with no false alarm, since its entries go by id.
+ */
+function decodeFeed(response) {
+  const source = decodeBody(response);
+  return source.includes("\uFFFD") && !/[^\p{ASCII}\uFFFD]/u.test(source)
+    ? decodeBody({ ...response, headers: { "content-type": "charset=latin1" } })
+    : source;
 }
 
 function entityError(source) {

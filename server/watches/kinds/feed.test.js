@@ -129,6 +129,13 @@ test("a feed is decoded in the charset that it declares", () => {
   );
 });
 
+test("an undeclared Latin-1 feed is read, and one bad byte does not garble UTF-8", () => {
+  const valueOf = (bytes) =>
+    checker(feed)(answer(Buffer.from(rssText([item(bytes)]), "latin1"))).value;
+  assert.equal(valueOf("Not\xedcias"), "Post Notícias");
+  assert.equal(valueOf("Not\xc3\xadcias \xff"), "Post Notícias \uFFFD");
+});
+
 test("a page leads to its feed, or is watched itself when it has none", () => {
   const link = (href) =>
     `<link rel="alternate" type="application/rss+xml" href="${href}">`;

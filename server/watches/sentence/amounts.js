@@ -52,6 +52,7 @@ function readDigits([digits, suffix]) {
   // The sentence is English, so 1,234 is clear. 1.234 is not, except as a share.
   const isUnclear =
     !number ||
+    /\d/.test(digits.text.slice(number.end)) ||
     (number.ambiguous &&
       digits.text.includes(".") &&
       !scale &&

@@ -87,9 +87,13 @@ export function textOf(terms) {
     .join("");
 }
 
+// Keyed by the lists written in the grammar, so it cannot grow with input.
+const roleSets = new Map();
+
 /** Whether the term has one of the space-separated roles. */
 export function is(term, roles) {
-  return roles.split(" ").includes(term?.role);
+  if (!roleSets.has(roles)) roleSets.set(roles, new Set(roles.split(" ")));
+  return roleSets.get(roles).has(term?.role);
 }
 
 export function find(terms, roles) {

@@ -2,12 +2,11 @@ import { labelsOf } from "./labels.js";
 import { EXACT_WAYS, locate } from "./locate.js";
 import { idsOf, namesOf } from "./names.js";
 import { byContext, contextOf, isSuccessor } from "./neighbours.js";
-import { elementAt, holds, itemAt, lineage, rangeOf } from "./outline.js";
+import { itemAt, wrappersOf } from "./outline.js";
 import { headingOver } from "./sections.js";
 import { nameKey, stemsOf } from "./words.js";
 
 const NAME_MAX_CHARS = 200;
-const WRAPPERS_MAX = 8;
 
 /**
  * Finds a watch's part: `{part, loose, takeAnchors()}`, or `{rivals}` when there
@@ -99,14 +98,4 @@ function idsFor(outline, part) {
   return wrappersOf(outline, part)
     .flatMap(idsOf)
     .filter((id) => !/\d/.test(id));
-}
-
-/** The elements that hold a range and nothing more. */
-function wrappersOf(outline, range) {
-  return lineage(elementAt(outline, range.start), WRAPPERS_MAX).filter(
-    (element) => {
-      const own = rangeOf(outline, element);
-      return holds(own, range) && holds(range, own);
-    },
-  );
 }

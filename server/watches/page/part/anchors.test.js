@@ -24,6 +24,13 @@ for (const [name, selector, before, after, value] of [
     "Cancelled",
   ],
   [
+    "it moves and only its opening words stay",
+    "#notice",
+    `<p>Ferries</p><p id="notice">The harbour office closes at 5</p><p>Bye</p>`,
+    `<p>The harbour office closes at 6</p><p>Boats</p>`,
+    "The harbour office closes at 6",
+  ],
+  [
     "its heading is reworded",
     "Opening hours",
     `<h2>Opening hours</h2><p id="hours">9 to 5</p><h2>Map</h2>`,
@@ -116,6 +123,14 @@ test("changes elsewhere and in spacing stay quiet, and one digit fires", () => {
     null,
   );
   assert.match(watch.check(page("Open 9 to 6", "Go")).message.title, /5.*→.*6/);
+});
+
+test("a counter is noise in a section, and news when it is the part", () => {
+  const page = (views, age) =>
+    `<h2>Clip</h2><p>How to fold a paper boat</p><p id="n">${views} views</p><p id="age">${age} minutes ago</p>`;
+  const fires = (selector) =>
+    watchPart(page(120, 5), selector).check(page(135, 9)).changed;
+  assert.deepEqual(["Clip", "#n", "#age"].map(fires), [false, true, false]);
 });
 
 test("a change counts only when the second read shows it too", () => {

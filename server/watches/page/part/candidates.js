@@ -5,13 +5,16 @@ import { namesOf, spoken, uniqueHooksOf } from "./names.js";
 import {
   elementAt,
   holds,
+  lineAt,
   lineage,
   rangeOf,
   sizeOf,
   textIn,
+  wrappersOf,
 } from "./outline.js";
 import { headingOver } from "./sections.js";
-import { distanceFromTitle, isElsewhere } from "./shop/product.js";
+import { productPriceOn } from "./shop/price.js";
+import { buyButtonOf, distanceFromTitle, isElsewhere } from "./shop/product.js";
 import { shownPricesOn } from "./shop/shownPrices.js";
 import { nameKey, stemsOf } from "./words.js";
 
@@ -21,9 +24,14 @@ const TRIES_MAX = 32;
 const SOURCE_MAX_ITEMS = 2000;
 const LABEL_MAX_CHARS = 60;
 const TEXT_MAX_CHARS = 120;
+const PAIRED_MAX_CHARS = 30;
 const HOOKED_MAX_CHARS = 200;
 const CELL_DEPTH_MAX = 8;
-const FORM_WEIGHTS = { field: 3, heading: 3, text: 0 };
+const PRODUCT_FACTS = [
+  { selectors: ["price"], weight: 8 },
+  { selectors: ["stock"], weight: 7 },
+];
+const FORM_WEIGHTS = { field: 3, heading: 3, text: 2 };
 
 /**
  * The parts that someone is likeliest to want, as `{selector, label, text}`,
@@ -33,8 +41,7 @@ const FORM_WEIGHTS = { field: 3, heading: 3, text: 0 };
 export function candidatesOn(outline, { wanted, numeric = false, read }) {
   const wantedWords = wanted ? stemsOf(nameKey(wanted)).filter(Boolean) : [];
   const ranked = [
-    { selectors: ["price"], weight: 8 },
-    { selectors: ["stock"], weight: 7 },
+    ...productFacts(outline),
     ...sectionPrices(outline),
     ...cellsOfRow(outline, wanted),
     ...labelled(outline, numeric),
@@ -80,9 +87,16 @@ function rankOf(outline, { selectors, weight, range }, wantedWords) {
   return fit + 2 * nearness - (isElsewhere(outline, range) ? 2 : 0);
 }
 
+/** Any article may name a sum or say "coming soon". */
+function productFacts(outline) {
+  const isShop = productPriceOn(outline)?.sure || buyButtonOf(outline);
+  return isShop ? PRODUCT_FACTS : [];
+}
+
 function sectionPrices(outline) {
   const headings = shownPricesOn(outline)
     .slice(0, SOURCE_MAX_ITEMS)
+    .filter((price) => sizeOf(lineAt(outline, price.start)) <= TEXT_MAX_CHARS)
     .map((price) => headingOver(outline, price.start))
     .filter((heading) => heading && sizeOf(heading) <= LABEL_MAX_CHARS);
   return [...new Set(headings)].map((heading) => ({
@@ -109,7 +123,7 @@ function cellsOfRow(outline, wanted) {
     .map((column) => ({
       selectors: [spoken(row) + WITHIN + spoken(column)],
       range: row,
-      weight: 2.5,
+      weight: 3.5,
     }));
 }
 
@@ -121,7 +135,7 @@ function labelled(outline, numeric) {
   const isUseful = (label) =>
     numeric
       ? /^\p{L}/u.test(label.key) && isNearDigit(label)
-      : label.form !== "text";
+      : label.form !== "text" || hasOwnBox(outline, label);
   return labelsOf(outline)
     .filter(
       (label) =>
@@ -137,12 +151,24 @@ function labelled(outline, numeric) {
     }));
 }
 
+/** As in a status page's "API  Operational". */
+function hasOwnBox(outline, label) {
+  const { end } = lineAt(outline, label.end + 1);
+  return (
+    /^\p{L}/u.test(label.key) &&
+    end - label.end <= PAIRED_MAX_CHARS &&
+    [label, { start: label.start, end }].every(
+      (range) => wrappersOf(outline, range).length > 0,
+    )
+  );
+}
+
 function hooked(outline, numeric) {
   return [...uniqueHooksOf(outline)]
     .map(([hook, element]) => ({
       selectors: [hook],
       range: rangeOf(outline, element),
-      weight: hook.startsWith(".") ? -1 : 1.5,
+      weight: /^\.|\d/.test(hook) ? -1 : 1.5,
     }))
     .filter(
       ({ range }) => sizeOf(range) > 0 && sizeOf(range) <= HOOKED_MAX_CHARS,

@@ -87,6 +87,13 @@ test("every candidate reads what it shows when it is tapped", () => {
   }
 });
 
+test("a status page offers its components, and an article no price or stock", () => {
+  const row = (name) => `<div><span>${name}</span> <span>Working</span></div>`;
+  const html = `${row("API")}${row("Mail")}<p>Coming soon: a plan that costs just $5</p>`;
+  const offered = preview(html, "nothing").candidates.map((c) => c.selector);
+  assert.deepEqual(offered.sort(), ["API", "Coming soon", "Mail"]);
+});
+
 test("broken CSS and hidden elements are not found", () => {
   const html = `<p>Welcome</p><p id="secret" hidden>Hush</p>`;
   for (const selector of [

@@ -1,5 +1,5 @@
 import { cssRanges } from "./css.js";
-import { labelsOf } from "./labels.js";
+import { elementsNamed, withKey, withStems, withWords } from "./indexes.js";
 import {
   elementAt,
   holds,
@@ -9,16 +9,18 @@ import {
   outermost,
   sizeOf,
 } from "./outline.js";
-import { hasWords, nameKey, stemsOf } from "./words.js";
+import { hasWords, nameKey } from "./words.js";
 
 const LOOKS_LIKE_CSS = /[#.[*>+~]|:[a-z]/;
 const ONLY_TAGS = /^[a-z][a-z\d-]*(?:,? [a-z][a-z\d-]*)*$/;
-const NAMING_ATTRIBUTES = ["id", "aria-label", "data-testid", "itemprop"];
 const HEADLINE = /^(?:the )?(?:(?:main|top|page) )?(?:headline|heading|title)$/;
 const NAME_MAX_WORDS = 10;
 const LINE_MAX_CHARS = 300;
 // A name that is used more often than this picks out nothing.
 const MATCHES_MAX = 50;
+
+const isPlain = ({ form }) => form === "text";
+const isMarked = (label) => !isPlain(label);
 
 /**
  * The ways to look a name up, the most telling first. Each takes the outline
@@ -26,19 +28,17 @@ const MATCHES_MAX = 50;
  */
 export const EXACT_LOOKUPS = {
   css: byCss(LOOKS_LIKE_CSS),
-  label: labelled((label, { key }) => label.key === key && isMarked(label)),
+  label: labelled(withKey, isMarked),
   attribute: byAttribute,
-  text: labelled((label, { key }) => label.key === key && !isMarked(label)),
+  text: labelled(withKey, isPlain),
   tag: byCss(ONLY_TAGS),
 };
 export const LOOSE_LOOKUPS = {
-  labelStems: labelled((label, name) => isMarked(label) && isAkin(label, name)),
-  textStems: labelled((label, name) => !isMarked(label) && isAkin(label, name)),
+  labelStems: labelled(withStems, isMarked),
+  textStems: labelled(withStems, isPlain),
   twoNames: byTwoNames,
   headline: byHeadline,
-  fieldWords: labelled(
-    (label, { words }) => label.form === "field" && hasWords(label.key, words),
-  ),
+  fieldWords: labelled(withWords, ({ form }) => form === "field"),
   headingWords: byHeadingWords,
   lineWords: byLineWords,
 };
@@ -51,20 +51,9 @@ function byCss(shape) {
   };
 }
 
-function isAkin({ key }, { words }) {
-  return hasWords(key, words) && stemsOf(key).length === words.length;
-}
-
-function isMarked(label) {
-  return label.form !== "text";
-}
-
-function labelled(matches) {
+function labelled(labelsFor, isOfForm) {
   return (outline, name) =>
-    valuesOf(
-      labelsOf(outline).filter((label) => matches(label, name)),
-      name.inScope,
-    );
+    valuesOf(labelsFor(outline, name).filter(isOfForm), name.inScope);
 }
 
 /** Within a row, a column's name picks out one cell. */
@@ -79,11 +68,7 @@ function valuesOf(labels, inScope) {
 
 /** Two names in either order, one inside the other: "phone of the North branch". */
 function byTwoNames(outline, { words, inScope }) {
-  const labels = labelsOf(outline)
-    .filter(({ key }) => key.includes(words[0]) || key.includes(words.at(-1)))
-    .map((label) => [stemsOf(label.key).join(), label]);
-  const named = (stems) =>
-    labels.filter(([own]) => own === stems.join()).map(([, label]) => label);
+  const named = (half) => withStems(outline, { words: half });
   const readings = words
     .slice(1, NAME_MAX_WORDS)
     .map((_, cut) => [words.slice(0, cut + 1), words.slice(cut + 1)])
@@ -109,9 +94,8 @@ function byHeadline(outline, { key }) {
 
 /** The heading is read too, since its other words may be the news: "Status: open". */
 function byHeadingWords(outline, { key, words, inScope }) {
-  return labelsOf(outline)
-    .filter((label) => label.form === "heading")
-    .filter((label) => hasWords(label.key, words) && inScope(label))
+  return withWords(outline, { words })
+    .filter((label) => label.form === "heading" && inScope(label))
     .slice(0, MATCHES_MAX)
     .map((label) =>
       /: \S/.test(label.text) && nameKey(label.text.split(":")[0]) === key
@@ -137,26 +121,8 @@ function byLineWords(outline, { key, words, inScope }) {
     .map(([, line]) => [line]);
 }
 
-const squash = (name) => name.toLowerCase().replace(/[\s_-]/g, "");
-
-const elementsByName = oncePerOutline((outline) => {
-  const index = new Map();
-  for (const element of outline.ranges.keys()) {
-    if (element.name === "body" || element.name === "html") continue;
-    const { attribs } = element;
-    const names = NAMING_ATTRIBUTES.map((attribute) => attribs[attribute])
-      .concat(attribs.class?.split(/\s+/))
-      .filter(Boolean);
-    for (const name of names.map(squash)) {
-      if (!index.has(name)) index.set(name, []);
-      index.get(name).push(element);
-    }
-  }
-  return index;
-});
-
 function byAttribute(outline, { key, inScope }) {
-  return outermost(outline, elementsByName(outline).get(squash(key)) ?? [])
+  return outermost(outline, elementsNamed(outline, key))
     .filter(inScope)
     .slice(0, MATCHES_MAX)
     .map((range) => [range]);

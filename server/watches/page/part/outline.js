@@ -7,6 +7,7 @@ const WORD_START = /^[\p{L}\d\p{Sc}]/u;
 const CENTS = /^\d\d(?!\d|[.,]\d)[^\d%]{0,5}$/;
 const WHOLE_AMOUNT_END = /(?:^|[^\d.,])\d+([.,]\d{3})*$/;
 const CENTS_CLASS = /\bcents?\b|fraction|decimal|penny|pence|\bsup/i;
+const WRAPPERS_MAX = 8;
 const TAIL_CHARS = 24;
 
 /**
@@ -154,4 +155,14 @@ export function outermost(outline, elements, matches = () => true) {
     covered = range.end;
   }
   return found;
+}
+
+/** The elements that hold a range and nothing more. */
+export function wrappersOf(outline, range) {
+  return lineage(elementAt(outline, range.start), WRAPPERS_MAX).filter(
+    (element) => {
+      const own = rangeOf(outline, element);
+      return holds(own, range) && holds(range, own);
+    },
+  );
 }

@@ -9,6 +9,8 @@ import { stockTrend } from "./shop/stock.js";
 import { IN_STOCK, OUT_OF_STOCK } from "./shop/stockWords.js";
 
 const VALUE_MAX_CHARS = 200;
+const BRIEF_MAX_WORDS = 4;
+const WANTED_WHEN_PICKED = ["Counter", "Token"];
 const UNCHANGED = { changed: false, message: null };
 const AWAITED_STOCK = { appears: IN_STOCK, disappears: OUT_OF_STOCK };
 
@@ -91,13 +93,25 @@ const text = {
     const [before, after] = [baseline.state.text, reading.state.text];
     if (before === after || withPlainPrices(before) === withPlainPrices(after))
       return UNCHANGED;
-    const result = compareTexts(before, after, watch);
+    const result = compareParts(before, after, watch);
     const message = result.changed
       ? { ...changeMessage(result.diff), url: watch.targetUrl }
       : null;
     return { ...result, message };
   },
 };
+
+/** A counter is noise on a page, but not to someone who picked out just that. */
+function compareParts(before, after, watch) {
+  const result = compareTexts(before, after, watch);
+  const isThePoint =
+    !result.changed &&
+    after.split(/\s/, BRIEF_MAX_WORDS + 1).length <= BRIEF_MAX_WORDS &&
+    result.ignored.some(({ reason }) => WANTED_WHEN_PICKED.includes(reason));
+  return isThePoint
+    ? compareTexts(before, after, { everyChange: true })
+    : result;
+}
 
 /** "$5.50" and "$5.5" are one price, whereas 1.10 and 1.1 are two versions. */
 function withPlainPrices(written) {

@@ -1,0 +1,46 @@
+import { labelsOf } from "./labels.js";
+import { oncePerOutline } from "./outline.js";
+import { hasWords, stemsOf } from "./words.js";
+
+const NAMING_ATTRIBUTES = ["id", "aria-label", "data-testid", "itemprop"];
+
+const squash = (name) => name.toLowerCase().replace(/[\s_-]/g, "");
+
+/** A preview looks up dozens of names, so a page's items are filed once. */
+function indexed(itemsOf, keysOf) {
+  const indexOf = oncePerOutline((outline) => {
+    const index = new Map();
+    for (const item of itemsOf(outline)) {
+      for (const key of keysOf(item)) {
+        if (!index.has(key)) index.set(key, []);
+        index.get(key).push(item);
+      }
+    }
+    return index;
+  });
+  return (outline, key) => indexOf(outline).get(key) ?? [];
+}
+
+const labelsByKey = indexed(labelsOf, ({ key }) => [key]);
+const labelsByStems = indexed(labelsOf, ({ key }) => [stemsOf(key).join()]);
+const elementsByName = indexed(
+  ({ ranges }) => ranges.keys(),
+  ({ name, attribs }) =>
+    name === "body" || name === "html"
+      ? []
+      : NAMING_ATTRIBUTES.map((attribute) => attribs[attribute])
+          .concat(attribs.class?.split(/\s+/))
+          .filter(Boolean)
+          .map(squash),
+);
+
+export const withKey = (outline, { key }) => labelsByKey(outline, key);
+
+export const withStems = (outline, { words }) =>
+  labelsByStems(outline, words.join());
+
+export const withWords = (outline, { words }) =>
+  labelsOf(outline).filter(({ key }) => hasWords(key, words));
+
+export const elementsNamed = (outline, key) =>
+  elementsByName(outline, squash(key));

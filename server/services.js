@@ -8,6 +8,7 @@ import { createJobs } from "./platform/jobs.js";
 import { createMailer } from "./platform/mail.js";
 import { createOutbound } from "./platform/outbound/client.js";
 import { createSecrets } from "./platform/secrets.js";
+import { createReader } from "./watches/reader/pool.js";
 
 function openSecrets(config) {
   try {
@@ -36,13 +37,15 @@ export async function openServices(config, log, standIns) {
     jobs: createJobs(log),
     mailer: createMailer(config),
     outbound: createOutbound(config),
+    reader: createReader(log),
     print: (line) => process.stdout.write(`${line}\n`),
     ...standIns,
   };
 }
 
-export async function closeServices({ db, mailer, outbound }) {
+export async function closeServices({ db, mailer, outbound, reader }) {
   await outbound.close();
+  await reader.close();
   mailer?.close();
   await db.destroy();
 }

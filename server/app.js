@@ -14,6 +14,7 @@ import { digestRoutes } from "./inbox/digests/routes.js";
 import { inboxRoutes } from "./inbox/routes.js";
 import { intakeRoutes } from "./intake/routes.js";
 import { planRoutes } from "./plans/routes.js";
+import { orTimeOut } from "./platform/database/outage.js";
 import { refusal } from "./platform/errors.js";
 import { bearerOf } from "./platform/http/bearer.js";
 import { answerError } from "./platform/http/errorAnswers.js";
@@ -106,7 +107,7 @@ export async function inboxApp(app) {
       },
     },
     async () => {
-      await db.raw("select 1");
+      await orTimeOut(db.raw("select 1"));
       return { status: "ok", mail: mailer !== null, demo: config.demo };
     },
   );

@@ -8,6 +8,9 @@ import { StartError } from "./platform/errors.js";
 import { answerError } from "./platform/http/errorAnswers.js";
 import { closeServices, openServices } from "./services.js";
 
+// Shorter than the ten seconds after which container runtimes kill a process.
+const SHUTDOWN_GRACE_MS = 5 * SECOND_MS;
+
 const LISTEN_FAULTS = {
   EADDRINUSE: ({ port }) => `Port ${port} is taken. Set PORT to another one.`,
   EACCES: ({ port }) =>
@@ -25,20 +28,36 @@ export async function startServer(config, standIns) {
     logger: {
       level: "warn",
       stream: process.stderr,
-      serializers: { req: ({ method }) => ({ method }) },
+      serializers: {
+        req: ({ method }) => ({ method }),
+        // A database error's other fields can quote a whole row.
+        err: ({ code, stack }) => ({ code, stack }),
+      },
     },
     logController: new LogController({ disableRequestLogging: true }),
     childLoggerFactory: (logger) => logger,
     frameworkErrors: answerError,
-    http: { IncomingMessage: UpgradeOnlyLive },
+    http: {
+      IncomingMessage: UpgradeOnlyLive,
+      headersTimeout: 10 * SECOND_MS,
+      connectionsCheckingInterval: SECOND_MS,
+    },
     bodyLimit: SEND_MAX_BYTES,
     requestTimeout: 30 * SECOND_MS,
+    // Drops a client that has stopped reading. The slowest check is quicker.
+    connectionTimeout: 90 * SECOND_MS,
     trustProxy: config.trustProxy.length > 0 && config.trustProxy,
   });
 
   const services = await openServices({ ...config }, app.log, standIns);
   app.decorate("services", services);
-  app.addHook("preClose", () => services.jobs.stop());
+  app.addHook("preClose", () => {
+    setTimeout(
+      () => app.server.closeAllConnections(),
+      SHUTDOWN_GRACE_MS,
+    ).unref();
+    return services.jobs.stop();
+  });
   app.addHook("onClose", () => closeServices(services));
 
   try {

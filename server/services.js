@@ -3,10 +3,11 @@ import { createSocketRelay } from "./delivery/push/socketRelay.js";
 import { systemClock } from "./platform/clock.js";
 import { openDatabase } from "./platform/database/open.js";
 import { StartError } from "./platform/errors.js";
-import { createEvents } from "./platform/events.js";
+import { openEvents } from "./platform/events.js";
 import { createJobs } from "./platform/jobs.js";
 import { createMailer } from "./platform/mail.js";
 import { createOutbound } from "./platform/outbound/client.js";
+import { print } from "./platform/print.js";
 import { createSecrets } from "./platform/secrets.js";
 import { createReader } from "./watches/reader/pool.js";
 
@@ -25,12 +26,13 @@ function openSecrets(config) {
 /** What features are given to reach the world. `standIns` replace any of them. */
 export async function openServices(config, log, standIns) {
   const secrets = openSecrets(config);
-  const events = createEvents();
+  const db = await openDatabase(config, secrets);
+  const events = await openEvents(config, db, log);
   return {
     config,
     log,
     secrets,
-    db: await openDatabase(config),
+    db,
     clock: systemClock,
     events,
     push: createSocketRelay(events),
@@ -38,14 +40,15 @@ export async function openServices(config, log, standIns) {
     mailer: createMailer(config),
     outbound: createOutbound(config),
     reader: createReader(log),
-    print: (line) => process.stdout.write(`${line}\n`),
+    print,
     ...standIns,
   };
 }
 
-export async function closeServices({ db, mailer, outbound, reader }) {
+export async function closeServices({ db, events, mailer, outbound, reader }) {
   await outbound.close();
   await reader.close();
   mailer?.close();
+  await events.close();
   await db.destroy();
 }

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { join } from "node:path";
 import { browser } from "./browser.js";
-import { PATIENCE_MS } from "./eventually.js";
+import { PATIENCE_MS } from "../../server/testing/eventually.js";
 
 const TOKEN_KEY = "webhook-inbox.token";
 

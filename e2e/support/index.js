@@ -1,3 +1,3 @@
 export * from "./app.js";
-export { eventually } from "./eventually.js";
+export { eventually } from "../../server/testing/eventually.js";
 export * from "./server.js";

@@ -52,6 +52,21 @@ export function createOwner(url, { token, user }) {
     cards: async (query = "") =>
       (await client.get(`/notifications${query}`)).items,
 
+    /** Every item of a list, over all its pages. */
+    async all(path) {
+      const items = [];
+      let cursor;
+      do {
+        const query = new URLSearchParams({
+          limit: 200,
+          ...(cursor && { cursor }),
+        });
+        const page = await client.get(`${path}?${query}`);
+        items.push(...page.items);
+        cursor = page.nextCursor;
+      } while (cursor);
+      return items;
+    },
     async addSource(fields) {
       const source = await client.post("/sources", {
         name: "Backups",

@@ -2,6 +2,7 @@ import { EVENTS, SIGNED_OUT_CLOSE_CODE } from "@webhook-inbox/contract/events";
 import { SECOND_MS } from "@webhook-inbox/contract/time";
 import { SIGN_IN_ENDED, ownerOfToken } from "../../accounts/signIns.js";
 import { Refusal } from "../../platform/errors.js";
+import { EVENTS_MISSED } from "../../platform/events.js";
 import { createLink } from "./link.js";
 
 export const HELLO_WITHIN_MS = 5 * SECOND_MS;
@@ -19,6 +20,15 @@ function parseMessage(bytes) {
   }
 }
 
+const turnAway =
+  ({ log }, socket) =>
+  (error) => {
+    if (error instanceof Refusal)
+      return socket.close(SIGNED_OUT_CLOSE_CODE, error.message);
+    log.error({ err: error }, "A socket could not be greeted");
+    socket.close(CLOSE.fault);
+  };
+
 async function greet(services, roster, socket, link, { token, deviceToken }) {
   const { events, push } = services;
   const {
@@ -31,8 +41,18 @@ async function greet(services, roster, socket, link, { token, deviceToken }) {
   const leave = roster.join(userId, { signInExpiresAt, signOut });
   if (!leave) return socket.close(CLOSE.tryLater, "Too many connections.");
 
+  const device = typeof deviceToken === "string" && { userId, deviceToken };
+
+  async function catchUp() {
+    await ownerOfToken(services, token);
+    link.send(EVENTS.ready);
+    if (device) push.wake(device);
+  }
+
   const stopListening = events.subscribe(userId, ({ type, data }) => {
     if (PUBLIC_EVENTS.has(type)) link.send(type, data);
+    else if (type === EVENTS_MISSED)
+      catchUp().catch(turnAway(services, socket));
     else if (type === SIGN_IN_ENDED && (data.signInId ?? signInId) === signInId)
       signOut();
   });
@@ -42,8 +62,7 @@ async function greet(services, roster, socket, link, { token, deviceToken }) {
   if (!link.isOpen()) return;
 
   link.send(EVENTS.ready);
-  if (typeof deviceToken !== "string") return;
-  const device = { userId, deviceToken };
+  if (!device) return;
   push.register(device, link);
   socket.on("close", () => push.unregister(device, link));
 }
@@ -63,13 +82,6 @@ export function startSession(services, roster, socket) {
     return ++pace.messages > MESSAGES_PER_SECOND_MAX;
   }
 
-  function turnAway(error) {
-    if (error instanceof Refusal)
-      return socket.close(SIGNED_OUT_CLOSE_CODE, error.message);
-    services.log.error({ err: error }, "A socket could not be greeted");
-    socket.close(CLOSE.fault);
-  }
-
   socket.on("message", (bytes) => {
     const message = parseMessage(bytes);
     if (message?.type === EVENTS.ack && link.acknowledge(message.data.id))
@@ -82,7 +94,7 @@ export function startSession(services, roster, socket) {
     } else if (message.type === EVENTS.hello) {
       clearTimeout(helloTimer);
       greeting = greet(services, roster, socket, link, message.data).catch(
-        turnAway,
+        turnAway(services, socket),
       );
       services.jobs.track(greeting);
     } else {

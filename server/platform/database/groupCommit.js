@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
-import { isOutage } from "./outage.js";
+import { isOutage, orTimeOut } from "./outage.js";
 
 // Bounds how long one commit keeps other work waiting.
 const BATCH_MAX = 256;
@@ -15,7 +15,9 @@ export function groupCommit(db, write) {
   async function commit(batch) {
     try {
       const items = batch.map((entry) => entry.item);
-      const results = await db.transaction((trx) => write(trx, items));
+      const results = await orTimeOut(
+        db.transaction((trx) => write(trx, items)),
+      );
       results.forEach((result, index) => {
         if (result instanceof Error) batch[index].reject(result);
         else batch[index].resolve(result);

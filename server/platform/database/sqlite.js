@@ -35,6 +35,8 @@ class SqliteClient extends BetterSqliteClient {
       // Taking the write lock first waits for another process instead of failing.
       query.sql = "BEGIN IMMEDIATE;";
     }
+    // A full disk rolls back by itself; failing here would hide that cause.
+    if (query.sql === "ROLLBACK" && !connection.inTransaction) return query;
     const rows = query.options?.forEachRow;
     if (!rows) return super._query(connection, query);
     const statement = connection.prepare(query.sql);

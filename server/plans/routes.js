@@ -1,10 +1,8 @@
-import { EVENTS } from "@webhook-inbox/contract/events";
 import { user as userSchema } from "@webhook-inbox/contract/schemas/accounts";
 import { input, oneOf } from "@webhook-inbox/contract/schemas/common";
 import moment from "moment-timezone";
-import { changeSetup } from "../platform/database/transactions.js";
 import { refusal } from "../platform/errors.js";
-import { presentUser } from "./entitlement.js";
+import { grantPlan } from "./grant.js";
 
 const PRODUCTS = {
   send_monthly: { plan: "send", months: 1 },
@@ -38,21 +36,11 @@ export async function planRoutes(app) {
     async (request) => {
       if (!isBillingOn(services.config, request)) throw refusal("billing_off");
       const { plan, months } = PRODUCTS[request.body.productId];
-      const now = services.clock.now();
-      const change = {
-        plan,
-        planExpiresAt: moment.utc(now).add(months, "months").valueOf(),
-        paywallDue: false,
-      };
-      return changeSetup(
-        services,
-        request.owner.id,
-        EVENTS.userChanged,
-        async (trx, user) => {
-          await trx("users").where({ id: user.id }).update(change);
-          return presentUser({ ...user, ...change }, now);
-        },
-      );
+      const planExpiresAt = moment
+        .utc(services.clock.now())
+        .add(months, "months")
+        .valueOf();
+      return grantPlan(services, request.owner.id, { plan, planExpiresAt });
     },
   );
 }

@@ -1,0 +1,17 @@
+import { readConfig } from "../config.js";
+import { startServer } from "../server.js";
+
+export default async function serve() {
+  const app = await startServer(readConfig(process.env));
+  const { jobs, print, config, mailer } = app.services;
+  jobs.start();
+  // npm passes Ctrl-C on, so the same signal often comes twice.
+  for (const signal of ["SIGINT", "SIGTERM"])
+    process.on(signal, () => app.close());
+  // A log on a full disk, or whose reader has left, must not end the server.
+  for (const stream of [process.stdout, process.stderr])
+    stream.on("error", () => {});
+
+  print(`Webhook Inbox is ready. Open ${config.publicUrl}/app/`);
+  if (!mailer) print("Mail is not set up, so sign-in codes are printed here.");
+}

@@ -8,6 +8,9 @@ const LINKING = "be helper stay filler not back pronoun to fall rise";
 const UNNAMING = `${LINKING} article place or anything page called new change target`;
 /** As in "the rate shown on" or "the count returned by". */
 const WHERE_FOUND = "publish show appear respond by";
+/** "Of the Team plan" picks one price among several; "of this lamp" does not. */
+const OWNER =
+  /^(?:of|for) (?!th(?:is|at|ese|ose) |(?:the |my )?(?:item|product)$)/i;
 const KIND_OF_NAME = "part wording field quantity";
 
 export function trim(terms, leading, trailing = leading) {
@@ -106,7 +109,8 @@ export function nameIn(phrase) {
   const numbered = phrase[phrase.indexOf(words[0]) - 1];
   if (is(words[0], "number") && is(numbered, "part"))
     return textOf([numbered, ...words]);
-  if (is(words[0], "price")) return "price";
+  const hasOwner = OWNER.test(textOf(words.slice(1)));
+  if (is(words[0], "price") && !hasOwner) return "price";
   if (is(words[0], "stock") && !is(words[1], "price")) return "stock";
   const name = trim(words, "", `${UNNAMING} wording ${WHERE_FOUND}`);
   return textOf(name) || titleIn(phrase);

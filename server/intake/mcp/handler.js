@@ -6,10 +6,11 @@ import {
   createMcpHandler,
 } from "@modelcontextprotocol/server";
 import { VERSION } from "../../platform/version.js";
+import { createWatch } from "./createWatch.js";
 import { sendNotification } from "./sendNotification.js";
 
 // Each `run(arguments, caller)` gives `{text, data, isError?}` or throws a Refusal.
-const TOOLS = [sendNotification];
+const TOOLS = [sendNotification, createWatch];
 const LISTING = { tools: TOOLS.map((tool) => tool.definition) };
 
 async function callTool({ name, arguments: given = {} }, caller) {

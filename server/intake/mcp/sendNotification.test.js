@@ -17,7 +17,7 @@ for (const protocol of PROTOCOLS) {
     const { tools } = await client.listTools();
     assert.deepEqual(
       tools.map((tool) => tool.name),
-      ["send_notification"],
+      ["send_notification", "create_watch"],
     );
 
     const sent = {

@@ -7,8 +7,7 @@ import Notice from "~/components/Notice";
 import Page from "~/components/Page";
 import Section from "~/components/Section";
 import useLeaveGuard from "~/hooks/useLeaveGuard";
-import useServerData from "~/hooks/useServerData";
-import { SOURCE_EVENTS, sourcePath } from "~/hooks/useSource";
+import useSourceActivity from "~/hooks/useSourceActivity";
 
 const SETUPS = {
   token: ({ curl }) => ({ text: curl, testID: "source-curl" }),
@@ -37,10 +36,7 @@ function trialOf(request) {
 export default function KeyHandover({ source, onDone }) {
   const { t } = useTranslation();
   const [copied, setCopied] = useState(false);
-  const activity = useServerData(`${sourcePath(source.id)}/activity`, {
-    refetchOn: SOURCE_EVENTS,
-  });
-  const request = activity.data?.items.find(
+  const request = useSourceActivity(source.id).data?.find(
     ({ keyPrefix }) => keyPrefix === source.keyPrefix,
   );
   const trial = trialOf(request);

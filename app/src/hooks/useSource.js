@@ -1,5 +1,7 @@
 import { EVENTS } from "@webhook-inbox/contract/events";
 
+import api from "~/network/api";
+
 import useServerData from "./useServerData";
 
 /** A send changes a source too: it moves its last-seen time. */
@@ -11,6 +13,12 @@ export const SOURCE_EVENTS = [
 
 export const sourcePath = (id) => `/sources/${encodeURIComponent(id)}`;
 
+/** One source's query, with `save(changes)`. */
 export default function useSource(id) {
-  return useServerData(sourcePath(id), { refetchOn: SOURCE_EVENTS });
+  const path = sourcePath(id);
+  const query = useServerData(path, { refetchOn: SOURCE_EVENTS });
+  return {
+    ...query,
+    save: async (changes) => query.setData(await api.patch(path, changes)),
+  };
 }

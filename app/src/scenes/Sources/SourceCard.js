@@ -5,16 +5,18 @@ import Card from "~/components/Card";
 import Icon from "~/components/Icon";
 import Pill from "~/components/Pill";
 import ReachIcon from "~/components/ReachIcon";
+import { useMuteEnd } from "~/containers/MuteRow";
 import SourceHeading from "~/containers/SourceHeading";
 import { SPACE } from "~/theme";
 
 export default function SourceCard({ source, onPress }) {
   const { t } = useTranslation();
   const count = source.rules.length;
+  const muteEnd = useMuteEnd(source);
   const pills = [
     count > 0 && { label: t("sources.rules.count", { count }) },
     source.signed && { label: t("sources.list.signed"), tone: "success" },
-    source.mutedUntil && { label: t("sources.list.muted"), tone: "quiet" },
+    muteEnd && { label: t("sources.mute.muted"), tone: "quiet" },
     source.revoked && { label: t("sources.key.revoked"), tone: "error" },
   ].filter(Boolean);
 

@@ -1,5 +1,6 @@
 import { once } from "node:events";
 import { createServer } from "node:http";
+import { isIPv6 } from "node:net";
 import { text } from "node:stream/consumers";
 
 /**
@@ -9,7 +10,7 @@ import { text } from "node:stream/consumers";
  * function of the request and Node's response that gives one of those. A
  * function that gives nothing has taken the response over.
  */
-export async function startSite(t) {
+export async function startSite(t, host = "127.0.0.1") {
   const answers = new Map();
   const requests = [];
 
@@ -35,8 +36,8 @@ export async function startSite(t) {
     });
     response.end(isJson ? JSON.stringify(answer.json) : answer.body);
   });
-  await once(server.listen(0, "127.0.0.1"), "listening");
-  const url = `http://127.0.0.1:${server.address().port}`;
+  await once(server.listen(0, host), "listening");
+  const url = `http://${isIPv6(host) ? `[${host}]` : host}:${server.address().port}`;
 
   function stop() {
     server.close();
@@ -53,5 +54,13 @@ export async function startSite(t) {
       answers.set(path, inTurn);
       return url + path;
     },
+    /**
+     * Leaves the next request unanswered, and gives later ones `afterwards`.
+     * Settles when it arrives, with a function that takes its answer.
+     */
+    hold: (path, afterwards) =>
+      new Promise((arrived) =>
+        answers.set(path, [() => new Promise(arrived), afterwards]),
+      ),
   };
 }

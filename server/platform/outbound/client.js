@@ -60,7 +60,9 @@ async function exchange(agent, address, options, signal) {
       return { status, url: url.href, headers, body: bytes };
     }
     dropBody(answer.body);
-    const next = webAddress(headers.location, url);
+    // Headers arrive as Latin-1, but browsers read this one as UTF-8.
+    const location = Buffer.from(headers.location, "latin1").toString();
+    const next = webAddress(location, url);
     if (next.origin !== url.origin) secretHeader = null;
     url = next;
   }

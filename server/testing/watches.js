@@ -24,9 +24,10 @@ export async function addWatch(owner, sentence, fields) {
  * A server, a site and an owner on the Watch plan. Pacing is off unless `paced`,
  * so that no test waits for a second read.
  */
-export async function startWithSite(t, { plan = "watch", paced } = {}) {
+export async function startWithSite(t, { plan = "watch", paced, now } = {}) {
   const site = await startSite(t);
   const server = await startTestServer(t, {
+    now,
     env: { RATE_LIMITS: paced ? "on" : "off" },
   });
   return { server, site, owner: await server.signIn({ plan }) };

@@ -5,7 +5,7 @@ import { aimOf } from "./aim.js";
 import { sentenceColumns } from "./drafts.js";
 import { headerColumns } from "./header.js";
 import { awaitingBaseline, requireResolved } from "./lifecycle.js";
-import { readPreview } from "./preview.js";
+import { readPreview, restateCondition } from "./preview.js";
 import { changeWatch, findWatch } from "./rows.js";
 import { nextCheckAfter } from "./schedule/slots.js";
 
@@ -67,19 +67,24 @@ async function startOver(trx, watch, edited, now) {
   };
 }
 
+async function previewEdit(services, watch, { everyChange, ...reading }) {
+  const edited = { ...watch, everyChange: everyChange ?? watch.everyChange };
+  if (Object.keys(reading).length > 0)
+    return readAgain(services, edited, reading);
+  return everyChange === undefined ? {} : restateCondition(services, edited);
+}
+
 export async function editWatch(services, userId, id, wanted) {
-  const { intervalMin, reach, everyChange, ...reading } = wanted;
+  const { intervalMin, reach, ...previewed } = wanted;
   const before = await findWatch(services.db, userId, id);
-  const read =
-    Object.keys(reading).length > 0 &&
-    (await readAgain(services, before, reading));
+  const read = await previewEdit(services, before, previewed);
 
   return changeWatch(services, userId, id, async (watch, trx) => {
     const columns = {
       ...read,
       intervalMin: intervalMin ?? read.intervalMin ?? watch.intervalMin,
       reach,
-      everyChange,
+      everyChange: wanted.everyChange,
     };
     if (watch.state === "draft") return columns;
     const now = services.clock.now();

@@ -66,6 +66,15 @@ export async function readPreview(services, watch) {
   return previewColumns(services, watch, found);
 }
 
+/** The preview column with its condition worded anew, without a fetch. */
+export async function restateCondition({ reader }, watch) {
+  const stored = JSON.parse(watch.preview);
+  if (stored.condition.missing) return {};
+  const { condition } = await reader.describe(forKind(watch));
+  stored.condition = line(condition, interpret(watch.sentence).notes.condition);
+  return { preview: JSON.stringify(stored) };
+}
+
 export function presentPreview(watch) {
   const { intervalMin, lastValue, lastChangedAt } = watch;
   const stored = JSON.parse(watch.preview);

@@ -5,6 +5,8 @@ const MB = 1024 * KB;
 
 export const TITLE_MAX_CHARS = 120;
 export const BODY_MAX_CHARS = 4000;
+/** About what an expanded system notification shows. */
+export const ALERT_BODY_MAX_CHARS = 500;
 /** A cut link would lead somewhere else, so a longer one is dropped. */
 export const LINK_MAX_CHARS = 4000;
 export const SEND_MAX_BYTES = MB;

@@ -1,6 +1,7 @@
 // Exports the web app to app/dist, unless that is already up to date.
 import { copyFileSync, readFileSync, writeFileSync } from "node:fs";
 import { createRequire } from "node:module";
+import { relative, sep } from "node:path";
 import { fileURLToPath } from "node:url";
 import { promisify } from "node:util";
 import { brotliCompress, constants, gzip } from "node:zlib";
@@ -21,6 +22,7 @@ const INPUTS = [
 const DIST = "app/dist";
 const STAMP = `${DIST}/.inputs`;
 const COMPRESSIBLE = /\.(css|html|js|json|ttf|wasm)$/;
+const SHELL_FILE = /\.(css|html|js|png|ttf)$/;
 // The highest quality takes many times as long, for a tenth fewer bytes.
 const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } };
 
@@ -38,6 +40,17 @@ function addCanvasKit() {
   copyFileSync(wasm, `${DIST}/canvaskit.wasm`);
 }
 
+// The service worker keeps these, so that the app starts without its server.
+function listShellFiles(version) {
+  const files = filesAt(DIST)
+    .filter((file) => SHELL_FILE.test(file))
+    .map((file) => relative(DIST, file).replaceAll(sep, "/"));
+  writeFileSync(
+    `${DIST}/shell-files.js`,
+    `self.SHELL = ${JSON.stringify({ version, files })};\n`,
+  );
+}
+
 process.chdir(fileURLToPath(new URL("..", import.meta.url)));
 const inputs = fingerprint(
   INPUTS.flatMap(filesAt).filter((file) => !file.endsWith(".test.js")),
@@ -50,6 +63,7 @@ if (!isStamped(STAMP, inputs)) {
     env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
   });
   addCanvasKit();
+  listShellFiles(inputs);
   await Promise.all(
     filesAt(DIST)
       .filter((file) => COMPRESSIBLE.test(file))

@@ -1,10 +1,17 @@
 import { EVENTS } from "@webhook-inbox/contract/events";
 
+import onForeground from "~/lib/onForeground";
 import stopAll from "~/lib/stopAll";
 import { liveEvents, openLiveSocket } from "~/network/liveSocket";
 import onNetworkChange from "~/network/onNetworkChange";
 import { refreshServerData } from "~/network/serverCache";
-import { lapseSession, probeServer, setOnline, useDevice } from "~/stores";
+import {
+  lapseSession,
+  onBackOnline,
+  probeServer,
+  setOnline,
+  useDevice,
+} from "~/stores";
 
 /** Holds the live socket open. Returns the function that closes it. */
 export default function stayConnected(token) {
@@ -23,6 +30,8 @@ export default function stayConnected(token) {
       setOnline(true);
       refreshServerData();
     }),
+    onForeground(socket.check),
+    onBackOnline(socket.check),
     onNetworkChange(() => {
       probeServer();
       socket.reconnect();

@@ -12,6 +12,7 @@ export default function Chip({
   selected,
   disabled,
   onPress,
+  style,
   ...props
 }) {
   const styles = useThemed(stylesFor);
@@ -27,6 +28,7 @@ export default function Chip({
         styles.chip,
         selected && styles.selected,
         disabled && styles.disabled,
+        style,
       ]}
       {...props}
     >

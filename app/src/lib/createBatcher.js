@@ -9,6 +9,7 @@ export default function createBatcher(flush, intervalMs) {
   function release() {
     const batch = waiting;
     waiting = [];
+    clearTimeout(timer);
     timer = null;
     if (batch.length === 0) return;
     timer = setTimeout(release, intervalMs);
@@ -20,6 +21,8 @@ export default function createBatcher(flush, intervalMs) {
       waiting.push(item);
       if (timer === null) release();
     },
+
+    flushNow: release,
 
     cancel() {
       clearTimeout(timer);

@@ -11,8 +11,8 @@ export default function createEmitter() {
       };
     },
 
-    emit(type, data) {
-      handlers.get(type)?.forEach((handler) => handler(data));
+    emit(type, ...values) {
+      handlers.get(type)?.forEach((handler) => handler(...values));
     },
   };
 }

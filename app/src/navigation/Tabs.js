@@ -4,6 +4,8 @@ import { Platform } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import Icon from "~/components/Icon";
+import { formatCount } from "~/i18n/numbers";
+import { useInbox } from "~/stores";
 import { FONTS, TAB_BAR_HEIGHT, useTheme } from "~/theme";
 
 import frameScreen from "./frameScreen";
@@ -17,6 +19,7 @@ export default function Tabs() {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const header = useHeaderOptions();
+  const unread = useInbox(({ counts }) => formatCount(counts?.unread));
 
   return (
     <Tab.Navigator
@@ -26,6 +29,13 @@ export default function Tabs() {
         tabBarHideOnKeyboard: Platform.OS === "android",
         tabBarInactiveTintColor: colors.secondary,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+        tabBarBadgeStyle: {
+          start: 18,
+          end: "auto",
+          color: colors.onError,
+          fontFamily: FONTS.semibold,
+          fontSize: 11,
+        },
         tabBarLabelStyle: {
           fontFamily: FONTS.semibold,
           fontSize: 13,
@@ -41,6 +51,11 @@ export default function Tabs() {
           options={{
             title: t(`common.tabs.${name}`),
             tabBarButtonTestID: `tab-${path}`,
+            ...(name === "Inbox" &&
+              unread && {
+                tabBarBadge: unread,
+                tabBarAccessibilityLabel: t("inbox.tabWithUnread", { unread }),
+              }),
             tabBarIcon: ({ color, focused }) => (
               <Icon
                 name={focused ? icon : `${icon}-outline`}

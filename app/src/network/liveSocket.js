@@ -7,7 +7,10 @@ const ANSWER_WITHIN_MS = 10_000;
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 30_000;
 
-/** The server's messages by type. `ready` follows every (re)connection. */
+/**
+ * The server's messages by type, as `(data, reply)`. `ready` follows every
+ * (re)connection.
+ */
 export const liveEvents = createEmitter();
 
 // Spread out, so that a restarted server is not met by every app at once.
@@ -62,7 +65,7 @@ export function openLiveSocket({ serverUrl, hello, onDrop, onSignedOut }) {
       const { type, data } = JSON.parse(message.data);
       if (type === EVENTS.ready) failures = 0;
       schedule(ping, PING_AFTER_MS);
-      liveEvents.emit(type, data);
+      liveEvents.emit(type, data, send);
     };
     socket.onclose = ({ code }) => {
       if (code !== SIGNED_OUT_CLOSE_CODE) return drop();

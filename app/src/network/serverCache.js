@@ -55,6 +55,18 @@ export function refreshServerData() {
   return queryClient.invalidateQueries();
 }
 
+/** Takes what a write answered as the answer to `GET path`. */
+export function keepAnswer(path, data) {
+  const filter = { queryKey: [path] };
+  // A read that left before the write would bring the old state back.
+  queryClient.cancelQueries(filter);
+  queryClient.setQueriesData(filter, data);
+}
+
+export function forgetAnswer(path) {
+  queryClient.removeQueries({ queryKey: [path] });
+}
+
 export function forgetServerData() {
   queryClient.clear();
   return saved.clear();

@@ -14,4 +14,11 @@ export function probeServer() {
   return api.get("/health").catch(() => {});
 }
 
+/** Returns the function that stops listening. */
+export function onBackOnline(handler) {
+  return useConnection.subscribe(({ online }, before) => {
+    if (online && !before.online) handler();
+  });
+}
+
 apiEvents.on("contact", setOnline);

@@ -1,12 +1,11 @@
 import { create } from "zustand";
 
-import api, { apiEvents, pointApiAt } from "~/network/api";
+import { apiEvents, pointApiAt } from "~/network/api";
 import { forgetServerData, restoreServerData } from "~/network/serverCache";
+import pushGateway from "~/notifications/pushGateway";
 import tokenVault from "~/storage/tokenVault";
 
-import { useDevice } from "./device";
-
-const SIGN_OUT_TIMEOUT_MS = 3000;
+import { forgetInbox, restoreInbox } from "./inbox";
 
 /** `lapsed` is set when the sign-in ended without the user asking. */
 export const useSession = create(() => ({ token: null, lapsed: false }));
@@ -19,7 +18,7 @@ function holdToken(token, lapsed = false) {
 export async function restoreSession() {
   const token = await tokenVault.read();
   if (!token) return;
-  await restoreServerData();
+  await Promise.all([restoreServerData(), restoreInbox()]);
   holdToken(token);
 }
 
@@ -32,7 +31,7 @@ export async function beginSession({ token }) {
 /** Forgets the account on this device, without telling the server. */
 export async function endSession({ lapsed = false } = {}) {
   holdToken(null, lapsed);
-  await Promise.all([tokenVault.clear(), forgetServerData()]);
+  await Promise.all([tokenVault.clear(), forgetServerData(), forgetInbox()]);
 }
 
 export function lapseSession() {
@@ -40,11 +39,8 @@ export function lapseSession() {
 }
 
 export async function signOut() {
-  const { deviceToken } = useDevice.getState();
   // Leaving a device has to work offline too.
-  await api
-    .post("/auth/sign-out", { deviceToken }, { timeout: SIGN_OUT_TIMEOUT_MS })
-    .catch(() => {});
+  await pushGateway.unregister().catch(() => {});
   await endSession();
 }
 

@@ -1,1 +1,10 @@
-export default [];
+import Notification from "~/scenes/Notification";
+
+export default [
+  {
+    name: "Notification",
+    path: "notifications/:id",
+    title: "inbox.detail.title",
+    component: Notification,
+  },
+];

@@ -1,10 +1,21 @@
-import Page from "~/components/Page";
-import QuietBar from "~/containers/QuietBar";
+import { useLayoutEffect } from "react";
+import { StyleSheet, View } from "react-native";
 
-export default function Inbox() {
+import CardList from "./CardList";
+import Filters from "./Filters";
+import RefreshButton from "./RefreshButton";
+
+export default function Inbox({ navigation }) {
+  useLayoutEffect(() => {
+    navigation.setOptions({ headerRight: () => <RefreshButton /> });
+  }, [navigation]);
+
   return (
-    <Page>
-      <QuietBar />
-    </Page>
+    <View style={styles.screen} testID="inbox">
+      <Filters />
+      <CardList />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });

@@ -1,0 +1,7 @@
+const SHOWN_MAX = 99;
+
+/** A count for a badge: "7", "99+", or null for none. */
+export function formatCount(count) {
+  if (!count) return null;
+  return count > SHOWN_MAX ? `${SHOWN_MAX}+` : String(count);
+}

@@ -1,0 +1,48 @@
+import { useTranslation } from "react-i18next";
+
+import Button from "~/components/Button";
+import ChoiceRows from "~/components/ChoiceRows";
+import EmptyState from "~/components/EmptyState";
+import Sheet from "~/components/Sheet";
+import WhenReady from "~/components/WhenReady";
+import useServerList from "~/hooks/useServerList";
+
+export default function SourceSheet({ visible, value, onChoose, onClose }) {
+  const { t } = useTranslation();
+  const query = useServerList("/sources");
+  const title = t("inbox.filters.bySource");
+
+  return (
+    <Sheet visible={visible} title={title} onClose={onClose} flush>
+      <WhenReady query={query}>
+        {(sources) =>
+          sources.length === 0 ? (
+            <EmptyState
+              icon="key-outline"
+              message={t("inbox.filters.noSources")}
+            />
+          ) : (
+            <ChoiceRows
+              label={title}
+              options={sources.map(({ id, name }) => ({
+                value: id,
+                label: name,
+              }))}
+              value={value}
+              onChange={(id) => onChoose(sources.find((one) => one.id === id))}
+              testID="inbox-source"
+            />
+          )
+        }
+      </WhenReady>
+      {query.hasMore && (
+        <Button
+          variant="text"
+          label={t("common.showMore")}
+          busy={query.loadingMore}
+          onPress={query.loadMore}
+        />
+      )}
+    </Sheet>
+  );
+}

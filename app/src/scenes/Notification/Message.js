@@ -1,0 +1,75 @@
+import { useTranslation } from "react-i18next";
+import { Linking, StyleSheet, View } from "react-native";
+
+import Button from "~/components/Button";
+import Card from "~/components/Card";
+import Text from "~/components/Text";
+import CardPills from "~/containers/CardPills";
+import { formatDateTime } from "~/i18n/time";
+import { showMessage } from "~/stores";
+import { SPACE } from "~/theme";
+
+// As the server prints a payload that it does not know.
+const PRINTED_JSON = /^[[{]\n/;
+
+export default function Message({ card }) {
+  const { t } = useTranslation();
+  const { title, body, url } = card;
+  const openLink = () =>
+    Linking.openURL(url).catch(() => showMessage(t("inbox.detail.linkFailed")));
+
+  return (
+    <Card>
+      <View style={styles.top}>
+        <Text variant="secondary" weight="semibold" style={styles.sender}>
+          {card.sourceName}
+        </Text>
+        <CardPills card={card} />
+      </View>
+      <View>
+        <Text
+          variant="title"
+          role="heading"
+          aria-level={2}
+          selectable
+          testID="notification-title"
+        >
+          {title}
+        </Text>
+        <Text variant="meta">{formatDateTime(card.lastAt)}</Text>
+      </View>
+      {body && body !== title ? (
+        <Text
+          variant={PRINTED_JSON.test(body) ? "code" : "body"}
+          selectable
+          testID="notification-body"
+        >
+          {body}
+        </Text>
+      ) : null}
+      {url ? (
+        <>
+          <Text variant="secondary" numberOfLines={3} selectable>
+            {url}
+          </Text>
+          <Button
+            icon="open-in-new"
+            label={t("inbox.detail.openLink")}
+            onPress={openLink}
+            testID="notification-link"
+          />
+        </>
+      ) : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: SPACE.tight,
+  },
+  sender: { flexGrow: 1, flexShrink: 1 },
+});

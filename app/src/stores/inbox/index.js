@@ -1,0 +1,4 @@
+export { withEdits } from "./cardList";
+export * from "./editing";
+export * from "./loading";
+export { restoreInbox, shownListName, useInbox } from "./state";

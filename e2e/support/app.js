@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { join } from "node:path";
+import { trackAlerts } from "./alerts.js";
 import { browser } from "./browser.js";
 import { PATIENCE_MS } from "../../server/testing/eventually.js";
 
@@ -43,6 +44,7 @@ export async function openApp(
     ...contextOptions,
   });
   context.setDefaultTimeout(PATIENCE_MS);
+  await context.addInitScript(trackAlerts);
   const faults = collectFaults(context);
   t.after(() => assert.deepEqual(faults, []));
 
@@ -57,23 +59,6 @@ export function shown(page, testID) {
     .getByTestId(testID)
     .and(page.locator(':not([aria-hidden="true"] *)'))
     .filter({ visible: true });
-}
-
-/** The system notifications that are showing. */
-export function shownAlerts(page) {
-  return page.evaluate(async () => {
-    const worker = await navigator.serviceWorker.ready;
-    return (await worker.getNotifications()).map(
-      ({ title, body, tag, silent, requireInteraction, data }) => ({
-        title,
-        body,
-        tag,
-        silent,
-        requireInteraction,
-        data,
-      }),
-    );
-  });
 }
 
 /** Saves `name`.png in the folder that SCREENSHOTS names, if it is set. */

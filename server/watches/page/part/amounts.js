@@ -7,7 +7,7 @@ const CODES = either(`USD EUR GBP JPY CNY RMB CHF CAD AUD NZD SEK NOK DKK ISK
   SAR QAR KWD BHD OMR JOD EGP MAD TND DZD ZAR NGN KES INR PKR BDT LKR NPR IDR
   MYR SGD THB VND PHP HKD TWD KRW BRL MXN ARS CLP COP PEN UYU`);
 const LEADING = either(
-  String.raw`Rs\.? Rp\.? RM R [Kk]r\.? S?Fr\. S/\.? KSh Ksh Tk\.?`,
+  String.raw`Rs\.? Rp\.? RM R KD [Kk]r\.? S?Fr\. S/\.? KSh Ksh Tk\.?`,
 );
 const TRAILING =
   either(String.raw`[Ee]uros? [Ee]ur usd pln Fr Br dollars? pounds zł Kč Ft
@@ -21,7 +21,7 @@ const CURRENCY_AFTER = new RegExp(
   String.raw`^(?:[.,][-–]{1,2})?\s?(\p{Sc}|[円元원]|(?:${CODES}|${TRAILING})(?!\p{L}))|^[,:][-–]`,
   "u",
 );
-const MILLS = /KWD|BHD|OMR|JOD|TND/;
+const MILLS = /KW?D|BHD|OMR|JOD|TND/;
 // "31.500" has no reason for its last zero, unless the currency has mills.
 const ROUND_THOUSANDS = /\d\d[.,]\d\d0/;
 const DOT_WITHOUT_ENGLISH_SIGN = /^(?![A-Z]{0,3}[$£€]).*\d\.\d/;

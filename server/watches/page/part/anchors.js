@@ -9,7 +9,7 @@ import { nameKey, stemsOf } from "./words.js";
 const NAME_MAX_CHARS = 200;
 
 /**
- * Finds a watch's part: `{part, loose, takeAnchors()}`, or `{rivals}` when there
+ * Finds a watch's part: `{part, way, takeAnchors()}`, or `{rivals}` when there
  * is not exactly one. Where the selector no longer does it, the `anchors` of
  * the last reading are asked, and those that still find something must agree.
  */
@@ -23,7 +23,7 @@ export function trackPart(outline, selector, anchors) {
   if (!part) return { rivals: named };
   return {
     part,
-    loose: Boolean(way) && !EXACT_WAYS.includes(way),
+    way,
     takeAnchors: () => ({
       isCss,
       ways,

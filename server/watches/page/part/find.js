@@ -1,7 +1,7 @@
 import { trackPart } from "./anchors.js";
 import { EXACT_WAYS, locate } from "./locate.js";
 import { priceWithin, productPriceOn } from "./shop/price.js";
-import { titleOf } from "./shop/product.js";
+import { isElsewhere, titleOf } from "./shop/product.js";
 import { stockOn } from "./shop/stock.js";
 import { pricedThing, subjectOf } from "./subject.js";
 import { hasWords, nameKey, stemsOf } from "./words.js";
@@ -31,14 +31,20 @@ function findStock(outline, selector) {
 }
 
 function findText(outline, selector, memory) {
-  const { part, loose, takeAnchors, rivals } = trackPart(
+  const { part, way, takeAnchors, rivals } = trackPart(
     outline,
     selector,
     memory?.anchors,
   );
   if (!part) return { rivals };
-  // Some line with the word "price" in it is not the price.
-  if (subjectOf(selector) && loose) return null;
+  // "Price: on request" will do, but not a line or a class with the word in it.
+  const isLabelled = way === "label" || way === "text";
+  if (
+    !memory &&
+    subjectOf(selector) &&
+    (!isLabelled || isElsewhere(outline, part))
+  )
+    return null;
   return finding("text", part, () => ({ anchors: takeAnchors() }));
 }
 

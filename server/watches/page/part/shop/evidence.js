@@ -15,7 +15,7 @@ const PROSE_MIN_CHARS = 140;
 const PRICE_MARKUP =
   /price|preis|prix|precio|prezzo|preco|prijs|\bpris|\bcena|fiyat|\bcost\b/;
 const CURRENT_MARKUP = anyPhrase(
-  "current, final, special, sale, sales, now, new, our, actual, main, offer, selling, saleprice, ourprice",
+  "current, final, special, sale, sales, now, new, our, actual, main, offer, selling, discounted, reduced, saleprice, ourprice",
 );
 const FORMER_MARKUP = anyPhrase(
   "old*, was, before, previous, original, compare*, rrp, msrp, mrp, uvp, list price, listprice, retail, market",
@@ -27,6 +27,7 @@ const OTHER_MARKUP = anyPhrase(
 const PER_UNIT =
   /^\W{0,3}(?:\/|per |pro |par |a |al )\s?(?:\d+ ?)?(?:k?g|m?l|lit(?:re|er)|oz|lb|mo|mth|month|monat|mois|mes|mese|мес|кг)(?![a-z])/;
 const NOT_MONEY = /^\s?(?:%|[x×折]|(?!in[ck]|ex|each)\p{L})/u;
+const SURCHARGE = /(?:^|[\s(])\+ ?$/;
 const TIMES = /\d ?[x×] ?$/;
 const MID_SENTENCE = /(?:\p{L}+ ){3}$/u;
 // "Save $15" and "Delivery included" say nothing of the amount before them.
@@ -76,6 +77,7 @@ const EVIDENCE = [
       !PRICE.test(label) &&
       !PRICE_MARKUP.test(markup),
   ],
+  [-5, ({ label }) => SURCHARGE.test(label)],
   [-1.5, ({ endsRange }) => endsRange],
   [-2, ({ after }) => PER_UNIT.test(after)],
   [

@@ -35,6 +35,9 @@ for (const [content, price] of [
   [`<p class="price"><span>24</span><span>99</span><span>zł</span></p>`, 24.99],
   [`<div class="price"><div>$</div><div>24</div><div>.99</div></div>`, 24.99],
   [`<p>1.299,- kr</p>`, 1299],
+  [`<p>KD 12.500</p>`, 12.5],
+  [`<p>Engraving <span class="price">+$5.00</span></p><p>$30.00</p>`, 30],
+  [`<p><span>$100</span> <span class="discounted">$15</span></p>`, 15],
   [`<p>Rp 150.000</p>`, 150000],
   [`<p>価格 3,980円（税込）</p>`, 3980],
   [`<p>4.5 stars</p><p class="product-price">24.99</p>`, 24.99],
@@ -90,6 +93,13 @@ test("a page of several products has no single price, and offers each", () => {
     candidates.slice(0, 2).map(({ text }) => text),
     ["$5", "$12"],
   );
+});
+
+test("with no price shown, a labelled remark is watched and the cart is not", () => {
+  assert.match(watchPrice(shopPage(BUY)).error, /no single price/);
+  const watch = watchPrice(shopPage("<p>Price: on request</p>"));
+  assert.equal(watch.value, "on request");
+  assert.ok(watch.check(shopPage("<p>Price: $25</p>")).message);
 });
 
 test("a new price is told as old → new, and a new spelling is not told", () => {

@@ -51,6 +51,7 @@ export const DRAFT_LIFETIME_MS = 7 * DAY_MS;
 export const CHECKS_KEPT = 300;
 export const CHANGES_KEPT = 100;
 export const IGNORES_MAX = 100;
+export const COMPARED_LINES_MAX = 50_000;
 export const FETCH_TIMEOUT_MS = 15 * SECOND_MS;
 export const FETCH_MAX_BYTES = 2 * MB;
 export const FETCH_MAX_REDIRECTS = 5;

@@ -5,8 +5,8 @@ import { comparePages } from "../../server/testing/pages.js";
 
 const FALSE_ALARM_SHARE = 0.15;
 
-function outcomeOf({ unreadable, message }) {
-  if (unreadable) return unreadable.error ?? `forwards to ${unreadable.follow}`;
+function outcomeOf({ state, error, follow, message }) {
+  if (!state) return error ?? `forwards to ${follow}`;
   return message ? `notified “${message.title}”` : "no change";
 }
 
@@ -50,7 +50,7 @@ export default async function scorePairs(dir) {
     tally(
       "page pairs, walls recognised",
       pairs.filter((pair) => pair.kind === "unreadable"),
-      (result) => result.unreadable,
+      (result) => !result.state,
       FALSE_ALARM_SHARE,
     ),
   ];

@@ -1,26 +1,20 @@
 import { pageAny } from "../watches/kinds/pageAny.js";
+import { answer, checker } from "./answers.js";
 
-export const PAGE_URL = "https://site.example/page";
+export const PAGE_URL = "https://example.org/a";
 
-/** What a kind is given for a page, without a socket. */
-export function pageResponse(html, overrides) {
-  return {
-    status: 200,
-    url: PAGE_URL,
-    headers: { "content-type": "text/html" },
-    body: Buffer.from(html),
-    at: 0,
-    ...overrides,
-  };
+export const htmlAnswer = (html, options) =>
+  answer(html, { type: "text/html", ...options });
+
+/** An any-change watch's outcome for the second of two pages, or the reading that failed. */
+export function comparePages(before, after, settings) {
+  const check = checker(pageAny, { targetUrl: PAGE_URL, ...settings });
+  const first = check(htmlAnswer(before));
+  return first.state ? check(htmlAnswer(after)) : first;
 }
 
-/** An any-change watch's verdict on two pages, or `{unreadable}` with the failed reading. */
-export function comparePages(before, after, settings) {
-  const watch = { targetUrl: PAGE_URL, ...settings };
-  const baseline = pageAny.read(pageResponse(before), watch, null);
-  if (!baseline.state) return { unreadable: baseline };
-  const reading = pageAny.read(pageResponse(after), watch, baseline);
-  return reading.state
-    ? pageAny.compare(baseline, reading, watch)
-    : { unreadable: reading };
+/** Compares the two pages that a template stands for, such as "Fee: {5|6} EUR". */
+export function compareVersions(template, settings) {
+  const version = (side) => template.replace(/\{([^{|}]*)\|([^{}]*)\}/g, side);
+  return comparePages(version("$1"), version("$2"), settings);
 }

@@ -1,16 +1,16 @@
 import { hash } from "node:crypto";
 import {
   BODY_MAX_CHARS,
+  COMPARED_LINES_MAX,
   TITLE_MAX_CHARS,
 } from "@webhook-inbox/contract/limits";
 import { MINUTE_MS } from "@webhook-inbox/contract/time";
 import { cutText } from "../../policy/text.js";
 import { agreedText } from "../page/agree.js";
 import { compareTexts } from "../page/compare.js";
-import { markedText } from "../page/content.js";
+import { markedLines } from "../page/content.js";
 import { contentOf, splitLines, textOf } from "../page/lines.js";
 import { changeMessage } from "../page/message.js";
-import { extentOf } from "../page/walls.js";
 import { readWholePage } from "../page/whole.js";
 
 const EXCERPT_CHARS = 600;
@@ -19,7 +19,7 @@ const VERSIONS_KEPT = 8;
 const FLAPPING = { visits: 3, withinMs: 60 * MINUTE_MS };
 const grouped = new Intl.NumberFormat("en");
 
-function readingOf(text, { extent, at }, baseline) {
+function readingOf(text, { seen, at }, baseline) {
   const content = textOf(contentOf(splitLines(text)));
   const id = hash("sha1", content, "base64");
   const earlier = baseline?.state.versions ?? [];
@@ -28,10 +28,10 @@ function readingOf(text, { extent, at }, baseline) {
       ? earlier
       : [...earlier, { id, at }].slice(-VERSIONS_KEPT);
   const excerpt = cutText(content, EXCERPT_CHARS);
-  const name = cutText(extent.title || excerpt.split("\n")[0], NAME_CHARS);
+  const name = cutText(seen.title || excerpt.split("\n")[0], NAME_CHARS);
   return {
     value: `${name} (${grouped.format(content.length)} characters)`,
-    state: { text, extent, at, versions },
+    state: { text, seen, at, versions },
     excerpt,
   };
 }
@@ -53,7 +53,7 @@ function messageOf(diff, { state }, { targetUrl, everyChange }) {
   );
   return {
     title: isFlapping(state) && !everyChange ? switching : title,
-    body: cutText(`${body}\n\n${state.extent.title || host}`, BODY_MAX_CHARS),
+    body: cutText(`${body}\n\n${state.seen.title || host}`, BODY_MAX_CHARS),
     url: targetUrl,
   };
 }
@@ -69,22 +69,25 @@ export const pageAny = {
       : "Anything in the page’s content changes",
 
   read(response, watch, baseline) {
-    const { page, unreadable } = readWholePage(response, baseline);
-    return (
-      unreadable ??
-      readingOf(
-        markedText(page),
-        { extent: extentOf(page), at: response.at },
-        baseline,
-      )
-    );
+    const { page, seen, reading } = readWholePage(response, baseline);
+    if (reading) return reading;
+    const lines = markedLines(page);
+    if (lines.length > COMPARED_LINES_MAX) {
+      return {
+        error: `The page has more than ${grouped.format(COMPARED_LINES_MAX)} lines. Watch one part or a text on it instead.`,
+      };
+    }
+    return readingOf(lines.join("\n"), { seen, at: response.at }, baseline);
   },
 
   agree(baseline, first, second, watch) {
     const texts = [baseline, first, second].map(({ state }) => state.text);
     const text = agreedText(...texts, watch);
     if (text === second.state.text) return second;
-    return text === null ? null : readingOf(text, second.state, baseline);
+    if (text === null) return null;
+    // No answer had exactly this text, so none may skip its parse.
+    const seen = { ...second.state.seen, fingerprint: null };
+    return readingOf(text, { ...second.state, seen }, baseline);
   },
 
   compare(baseline, reading, watch) {

@@ -1,7 +1,6 @@
 import { cutText, oneLine } from "../../policy/text.js";
 import { searchPage } from "../page/search.js";
 import { foldPageText } from "../page/text.js";
-import { extentOf } from "../page/walls.js";
 import { readWholePage } from "../page/whole.js";
 
 const EXCERPT_CHARS = 300;
@@ -14,7 +13,7 @@ const ALREADY = {
     "The text is already absent. If your browser shows it, a script adds it, and a watch does not run scripts.",
 };
 
-function readingOf({ isPresent, excerpt }, page, watch) {
+function readingOf({ isPresent, excerpt }, watch, { page, seen }) {
   const value = isPresent ? "present" : "absent";
   const warnings =
     value === AWAITED[watch.direction] ? [ALREADY[watch.direction]] : [];
@@ -25,7 +24,7 @@ function readingOf({ isPresent, excerpt }, page, watch) {
   }
   return {
     value,
-    state: { context: isPresent ? excerpt : null, extent: extentOf(page) },
+    state: { context: isPresent ? excerpt : null, seen },
     excerpt: excerpt ?? oneLine(cutText(page.text, EXCERPT_CHARS)),
     warnings,
   };
@@ -39,16 +38,13 @@ export const pageText = {
   describe: ({ text, direction }) => `“${text}” ${direction}`,
 
   read(response, watch, baseline) {
-    const { page, unreadable, notice } = readWholePage(response, baseline);
-    if (page) return readingOf(searchPage(page, watch.text), page, watch);
+    const whole = readWholePage(response, baseline);
+    const { page, reading, notice } = whole;
+    if (page) return readingOf(searchPage(page, watch.text), watch, whole);
     // Someone who waits for "down for maintenance" to go is watching the notice itself.
-    if (!notice || !foldPageText(notice).includes(foldPageText(watch.text)))
-      return unreadable;
-    return readingOf(
-      { isPresent: true, excerpt: notice },
-      { title: "", text: notice },
-      watch,
-    );
+    return notice && foldPageText(notice).includes(foldPageText(watch.text))
+      ? readingOf({ isPresent: true, excerpt: notice }, watch, whole)
+      : reading;
   },
 
   agree: (baseline, first, second) =>

@@ -19,7 +19,7 @@ const SUGGESTIONS =
   finderOf(`(?:related|recommended|similar|popular) (?:products|posts|articles|stories|items|content|links),
   recently viewed, recent articles, also (?:bought|like|viewed), most (?:read|viewed), (?:cross|up) ?sells?`);
 const PROMOTION = finderOf(
-  "promo(?:tions?|s)?(?! (?:price|code)), newsletter, trending, related, recommendations, most popular",
+  "promo(?:tions?|s)?(?! (?:price|code)), newsletter, trending, related, recommendations",
 );
 const NOTICE = finderOf("alerts?, notice, warning, emergency, status");
 const MENU = finderOf(

@@ -1,11 +1,21 @@
-import { lineEdits } from "./align.js";
+import { differingRange, lineEdits } from "./align.js";
 import { wordDiff } from "./diff.js";
 import { ignoreRuleFor, ruleCovering } from "./ignores.js";
-import { contentOf, keyLines, keyOf, splitLines, textOf } from "./lines.js";
+import {
+  contentOf,
+  keyLines,
+  keyOf,
+  splitLines,
+  textOf,
+  withNoiseOf,
+} from "./lines.js";
 import { isGarbled } from "./noise/garbled.js";
 import { isShuffledList, matchLines, movedLines } from "./noise/order.js";
 import { REORDERED, RESTYLED, ignoredReport } from "./noise/report.js";
 
+const CONTEXT_LINES = 8;
+
+const byText = (line) => line.text;
 const sideOf = (edits, side) => edits.flatMap((edit) => edit[side]);
 const except = (lines, dropped) => lines.filter((line) => !dropped.has(line));
 
@@ -54,9 +64,19 @@ function reasonToIgnore(edit, { ignores = [] }) {
   return rule && `Your rule: ${rule.label}`;
 }
 
+/** Leaves out the start and the end that both versions share, but for some context. */
+function narrowed(versions) {
+  const { from, to, end } = differingRange(
+    ...versions.map((lines) => lines.map(byText)),
+  );
+  const start = Math.max(0, from - CONTEXT_LINES);
+  return [to, end].map((stop, side) =>
+    versions[side].slice(start, stop + CONTEXT_LINES),
+  );
+}
+
 function contentEdits(versions, report) {
-  if (textOf(versions[0]) === textOf(versions[1])) return [];
-  const [before, after] = keyLines(...versions);
+  const [before, after] = keyLines(...narrowed(versions));
   const edits = placedEdits(before, after);
 
   const twins = except(after, new Set(sideOf(edits, "added")));
@@ -69,11 +89,16 @@ function contentEdits(versions, report) {
     moved.map((pair) => pair[side]).sort((a, b) => a.index - b.index),
   );
   report.addLines(REORDERED, from, to);
-  return withoutPairs(edits, moved);
+  return withoutPairs(edits, moved).map((edit) => {
+    const { removed, added } = edit;
+    if (removed.length !== 1 || added.length !== 1) return edit;
+    const updated = withNoiseOf(removed[0], added[0]);
+    report.addTwins(removed[0], updated);
+    return { ...edit, removed: [updated] };
+  });
 }
 
 function editsThatMatter(before, after, watch, report) {
-  const byText = (line) => line.text;
   const [removed, added] = [before, after].map((lines) =>
     lines.filter((line) => line.zone),
   );

@@ -1,4 +1,4 @@
-import { lineOutside } from "./lines.js";
+import { storedLine } from "./lines.js";
 import { finderOf } from "./patterns.js";
 
 const CAPTION_MAX_CHARS = 60;
@@ -32,21 +32,19 @@ function zoneOf({ text, links }, region) {
   return !/[\d:]/.test(text) || MASTHEAD_DATE.test(text) ? "margin" : null;
 }
 
-const isCell = ({ element, text }) =>
-  (element.name === "td" || element.name === "th") &&
-  text.length <= CELL_MAX_CHARS;
-
 const shareRow = (left, right) =>
-  isCell(left) &&
-  isCell(right) &&
   left.element !== right.element &&
-  left.element.parent === right.element.parent;
+  left.element.parent === right.element.parent &&
+  /^(?:t[dh] t[dh]|dt dd)$/.test(
+    `${left.element.name} ${right.element.name}`,
+  ) &&
+  Math.max(left.text.length, right.text.length) <= CELL_MAX_CHARS;
 
 /**
- * A page's text with the lines outside its content marked. A table's row is
+ * A page's lines, with those outside its content marked. A table's row is
  * one line, and a row of links is a line for each, since those move as units.
  */
-export function markedText(page) {
+export function markedLines(page) {
   const lines = [];
   let previous = null;
   let hasContent = false;
@@ -56,12 +54,12 @@ export function markedText(page) {
       lines.push(`${lines.pop()} | ${block.text}`);
     } else {
       for (const text of block.links ?? [block.text]) {
-        lines.push(zone ? lineOutside(zone, text) : text);
+        lines.push(storedLine(text, zone, /^h\d$/.test(block.element.name)));
       }
     }
     hasContent ||= !zone;
     previous = zone ? null : block;
   }
   // On a page of nothing but menus, the menus are the content.
-  return hasContent ? lines.join("\n") : page.text;
+  return hasContent ? lines : page.text.split("\n");
 }

@@ -1,6 +1,6 @@
-// A stored text has a line for each block. One outside the content starts with
-// its zone and a tab, which visible text never holds.
-import { noiseSpans } from "./noise/spans.js";
+// A stored text has a line for each block. A heading, or a line outside the
+// content, starts with a mark and a tab, which visible text never holds.
+import { spanFinder } from "./noise/spans.js";
 import { foldPageText } from "./text.js";
 
 export const ZONE_REASONS = {
@@ -9,23 +9,29 @@ export const ZONE_REASONS = {
   promotion: "Promotion",
   cookies: "Cookie dialog",
 };
-const ZONE_MARK = new RegExp(`^(${Object.keys(ZONE_REASONS).join("|")})\t`);
+const HEADING = "heading";
+const MARK = new RegExp(
+  `^(?:(${Object.keys(ZONE_REASONS).join("|")})|${HEADING})\t|`,
+);
 // A gap between digits keeps "1 2" apart from "12".
 const GAP = /(?<!\d) | (?!\d)/g;
 
-export const lineOutside = (zone, text) => `${zone}\t${text}`;
+export function storedLine(text, zone, isHeading) {
+  return zone || isHeading ? `${zone ?? HEADING}\t${text}` : text;
+}
 
-/** `[{source, text, zone}]`, where `source` is the line as stored. */
+/** `[{source, text, zone, isHeading}]`, where `source` is the line as stored. */
 export function splitLines(stored) {
   return stored
     .split("\n")
     .filter(Boolean)
     .map((source) => {
-      const zone = ZONE_MARK.exec(source)?.[1];
+      const [mark, zone] = MARK.exec(source);
       return {
         source,
+        text: source.slice(mark.length),
         zone,
-        text: zone ? source.slice(zone.length + 1) : source,
+        isHeading: Boolean(mark) && !zone,
       };
     });
 }
@@ -38,14 +44,13 @@ export const contentOf = (lines) => lines.filter((line) => !line.zone);
 export const keyOf = (text) =>
   foldPageText(text).replaceAll(" | ", " ").replace(GAP, "");
 
-function analyse(text, above, twoAbove) {
-  const spans = noiseSpans(text, above, twoAbove);
+function maskedKey(text, spans) {
   let [masked, copied] = ["", 0];
   for (const { start, end, reason } of spans) {
     masked += `${text.slice(copied, start)}⟦${reason}⟧`;
     copied = end;
   }
-  return { spans, key: keyOf(masked + text.slice(copied)) };
+  return keyOf(masked + text.slice(copied));
 }
 
 /**
@@ -53,23 +58,30 @@ function analyse(text, above, twoAbove) {
  * lines that differ only in noise. What the versions share is analysed once.
  */
 export function keyLines(...versions) {
-  const known = new Map();
+  const spansAt = spanFinder();
+  const plainKeys = new Map();
   return versions.map((lines) =>
-    lines.map(({ source, zone, text }, index) => {
-      const [above, twoAbove] = [
-        lines[index - 1]?.text,
-        lines[index - 2]?.text,
-      ];
-      let found = known.get(text);
-      const dependsOnPlace =
-        found &&
-        /\d/.test(text) &&
-        (found.above !== above || found.twoAbove !== twoAbove);
-      if (!found || dependsOnPlace) {
-        const { spans, key } = analyse(text, above, twoAbove);
-        known.set(text, (found = { spans, key, above, twoAbove }));
-      }
-      return { source, zone, text, index, spans: found.spans, key: found.key };
+    lines.map(({ source, text, isHeading }, index) => {
+      const spans = spansAt(lines, index);
+      const key =
+        (spans.length === 0 && plainKeys.get(text)) || maskedKey(text, spans);
+      if (spans.length === 0) plainKeys.set(text, key);
+      return { source, text, isHeading, index, spans, key };
     }),
   );
+}
+
+/** A changed line with the noise of its new version, so that a diff shows only the rest. */
+export function withNoiseOf(before, after) {
+  const reasons = ({ spans }) => spans.map((span) => span.reason).join();
+  if (before.spans.length === 0 || reasons(before) !== reasons(after))
+    return before;
+  let [text, copied] = ["", 0];
+  const spans = before.spans.map(({ start, end, reason }, at) => {
+    const noise = after.text.slice(after.spans[at].start, after.spans[at].end);
+    text += before.text.slice(copied, start) + noise;
+    copied = end;
+    return { start: text.length - noise.length, end: text.length, reason };
+  });
+  return { ...before, text: text + before.text.slice(copied), spans };
 }

@@ -9,18 +9,22 @@ const TERSE_MAX_LINES = 3;
 const HEADLINE_MAX_CHARS = 200;
 const SHELL_MAX_CHARS = 200;
 const QUOTED_CHARS = 100;
-const COLLAPSE = { fromChars: 3000, toChars: 300 };
 
 const ASKS_FOR_SCRIPTS =
   finderOf(`(?:enable|requires?|needs?|turn on|without|activer|activez|aktivieren?|activa|habilita) (?:\\S+ )?javascript,
   javascript (?:\\S+ ){0,3}(?:required|disabled|enabled|désactivé|aktivieren|deaktiviert)`);
 const LOADING =
   /^(?:loading|please wait|redirecting|chargement|wird geladen|lädt|cargando|caricamento|carregando|загрузка|加载中)(?: \S+){0,2}[.…\s]*$/i;
+const ABOUT_THE_SITE = /site|\bpage|seite|sitio|página|try again/i;
+// Outages and maintenance are what a status page is watched for.
+const STATUS_PAGE = /(?<!http )\bstatus\b/i;
 const APP_ROOT = /^(?:root|app|_+(?:next|nuxt|gatsby)|app-root)$/;
 
 const lengthOf = (blocks) =>
   blocks.reduce((sum, { text }) => sum + text.length, 0);
-const quote = (text) => `It reads “${oneLine(cutText(text, QUOTED_CHARS))}”.`;
+
+export const quoteNotice = (text) =>
+  `It reads “${oneLine(cutText(text, QUOTED_CHARS))}”.`;
 
 /** A notice may come inside the site's usual menus and footer. */
 function ownBlocks(page) {
@@ -40,25 +44,27 @@ export function findWall(page) {
     ({ links, element }) => !links && element.name !== "button",
   );
   const heading = blocks.find(({ element }) => /^h[1-3]$/.test(element.name));
-  const headlines = [(heading ?? blocks[0])?.text ?? "", page.title];
   const lines = blocks.map((block) => block.text);
-  const isTerse =
-    own.length <= TERSE_MAX_LINES && lengthOf(own) <= TERSE_MAX_CHARS;
+  const opening =
+    heading?.text ?? (/\p{L}/u.test(lines[0] ?? "") ? lines[0] : "");
+  const headlines = [opening, page.title].filter(
+    (text) => text.length <= HEADLINE_MAX_CHARS,
+  );
+  const shortLines = lengthOf(own) <= TERSE_MAX_CHARS ? lines : [];
+  // Under a heading of its own, a line may be reporting on something else.
+  const ownLines =
+    own.length > TERSE_MAX_LINES
+      ? []
+      : shortLines.filter((text) => !heading || ABOUT_THE_SITE.test(text));
 
-  for (const sign of WALL_SIGNS) {
+  for (const sign of STATUS_PAGE.test(page.title) ? [BOT_CHECK] : WALL_SIGNS) {
     const { error, phrase, headline } = sign;
-    // Under a heading of its own, a page may be reporting an outage. Only a bot check tells there.
-    const suspects =
-      (isTerse && !heading) ||
-      (sign === BOT_CHECK && lengthOf(own) <= TERSE_MAX_CHARS)
-        ? lines
-        : [];
-    const notice = [...headlines, ...suspects].find(
-      (text, at) =>
-        text.length <= HEADLINE_MAX_CHARS &&
-        (phrase.test(text) || (at < headlines.length && headline.test(text))),
-    );
-    if (notice) return { error: `${error} ${quote(notice)}`, notice };
+    const notice =
+      headlines.find((text) => phrase.test(text) || headline.test(text)) ??
+      (sign === BOT_CHECK ? shortLines : ownLines).find((text) =>
+        phrase.test(text),
+      );
+    if (notice) return { error: `${error} ${quoteNotice(notice)}`, notice };
   }
   return null;
 }
@@ -74,6 +80,7 @@ export function isShell(page) {
   );
   if (said.length > 0) return false;
   if (blocks.some(isWaiting)) return true;
+  if (blocks.some((block) => !block.links)) return false;
   const has = (test) => existsOne(test, page.root.children);
   if (page.blocks.length === 0) return has(({ name }) => name === "script");
   return has(
@@ -84,24 +91,4 @@ export function isShell(page) {
           !child.attribs && !(child.type === "text" && child.data.trim()),
       ),
   );
-}
-
-/** What a baseline keeps for `findCollapse`. */
-export const extentOf = ({ title, text }) => ({
-  title: cutText(title, HEADLINE_MAX_CHARS),
-  chars: text.length,
-});
-
-/** A wall in words that no sign knows: a long page became a few words under another title. */
-export function findCollapse(page, before) {
-  const now = extentOf(page);
-  const hasCollapsed =
-    before?.chars >= COLLAPSE.fromChars &&
-    now.chars <= COLLAPSE.toChars &&
-    now.title !== before.title;
-  return hasCollapsed
-    ? {
-        error: `The site answered with an almost empty page. ${quote(page.text)}`,
-      }
-    : null;
 }

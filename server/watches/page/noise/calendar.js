@@ -63,7 +63,7 @@ const ENGLISH_UNIT = anyOf(`sec(?:ond)?s?, min(?:ute)?s?, h(?:ou)?rs?, days?,
 export const DURATION_PART = `${COUNT} ?${ENGLISH_UNIT}(?:,? and |,? |)`;
 
 /** Pattern source for "5 minutes ago", "il y a 6 jours", "3天前", but not "3日前まで" (until 3 days before). */
-export const TIME_AGO = `${EDGE}(?:(?:about |almost |less than (?=a ))?(?:${DURATION_PART}){1,3}ago|${pastPhrases()})${EDGE}(?![ぁ-ゖ]|까지)`;
+export const TIME_AGO = `${EDGE}(?:(?:about |almost |less than (?=a ))?(?:${DURATION_PART}){1,6}ago|${pastPhrases()})${EDGE}(?![ぁ-ゖ]|까지)`;
 
 const DATE_NAMES = new Set([...inEveryLocale(namesIn), "today", "yesterday"]);
 
@@ -74,13 +74,13 @@ const ZONE =
   anyOf(String.raw`[ap]\.?m, utc, gmt, [ecmp][sd]?t, [cew]es?t, [bij]st,
   ae[sd]t, mes?z, msk, uhr, hrs`);
 const LINK = anyOf(
-  "is, at, on, of, the, à, le, um, am, den, de, a las, alle, om, às, в",
+  "is, at, on, of, the, à, le, um, am, den, de, el, a las, alle, om, às, в",
 );
 const NAME = "([a-zà-ӿ-]{3,15})";
 const CLOCK = String.raw`\d\d?(?:[:h]\d\d(?::\d\d(?:\.\d{1,9})?)?|(?= ?[ap]\.?m\b)|\.\d\d(?= uhr))(?:z|\+\d\d:?\d\d)?(?: ?\(?${ZONE}\b\)?){0,2}`;
 const DAY = String.raw`\d{1,4}[-/.年] ?\d\d?[-/.月] ?\d{1,4}[t日]?|\d\d?(?:st|nd|rd|th|er|\.)? (?:de |of )?${NAME}\.?(?:,? (?:de )?\d{4})?|${NAME}\.?(?: {1,2}\d\d?(?:st|nd|rd|th)?(?![:./-]?\d)(?:,? \d{4})?)?`;
 const MOMENT_PART = new RegExp(
-  `([ :：,|–-]{0,4}(?:${LINK}:? ){0,2})(?:(${CLOCK})|${DAY}|(?:19|20)\\d\\d\\b)`,
+  `([ :：,|–-]{0,4}(?:${LINK}:? ){0,2})(?:(${CLOCK})|${DAY}|(?<=:\\d\\d:\\d\\d(?: [a-z]{3,4})? )20\\d\\d\\b)`,
   "iy",
 );
 const MOMENT_MAX_PARTS = 5;

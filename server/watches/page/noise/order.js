@@ -3,7 +3,7 @@ import { anyOf } from "../patterns.js";
 const VALUE_MAX_CHARS = 40;
 const NAME_CHARS = 100;
 const LIST_MIN_ITEMS = 3;
-const FIGURE = /^\P{L}*(?:\p{L}{1,3}\P{L}+)?(?<=\d\D*)\p{L}{0,8}$/u;
+const FIGURE = /^\P{L}*(?:\p{Lu}{1,3}\P{L}+)?(?<=\d\D*)\p{L}{0,8}$/u;
 const STATE = new RegExp(
   `^${anyOf(`yes, no, on, off, up, down, ok, open, closed, full, free, (?:un|not )?available,
     (?:in|out of) stock, sold out, operational, degraded.*, .*outage, (?:on|off)line, passed,
@@ -45,6 +45,22 @@ function namedValues(lines) {
   });
 }
 
+/** Whether the headings stayed as they were, and a line went from under one to another. */
+function changedSections(before, after) {
+  const headings = (lines) =>
+    lines.flatMap((line) => (line.isHeading ? line.key : [])).join("\n");
+  const sectioned = (lines) => {
+    let section = 0;
+    return lines.map(
+      ({ isHeading, key }) => `${isHeading ? ++section : section}\t${key}`,
+    );
+  };
+  return (
+    headings(before) === headings(after) &&
+    !sameItems(sectioned(before), sectioned(after))
+  );
+}
+
 /** Pairs of a removed and an added line with one key, each line used once. */
 export function matchLines(removed, added, keyOf) {
   const waiting = new Map();
@@ -74,6 +90,7 @@ export function movedLines(before, after, edits) {
   const [first, second] = [before, after].map((lines) =>
     lines.filter((line) => !unmatched.has(line) && line.spans.length === 0),
   );
+  if (changedSections(first, second)) return [];
   const keepNames =
     sameItems(namedValues(first), namedValues(second)) ||
     sameItems(namedValues(first.reverse()), namedValues(second.reverse()));

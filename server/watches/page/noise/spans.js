@@ -1,6 +1,6 @@
 import { COUNTER_RULES } from "./counters.js";
 import { TIME_RULES } from "./times.js";
-import { TOKEN_RULES } from "./tokens.js";
+import { TOKEN_RULES, isBareToken } from "./tokens.js";
 
 const CONTEXT_CHARS = 40;
 const LABEL_MAX_CHARS = 30;
@@ -16,7 +16,7 @@ const WORD_RULES = RULES.filter((rule) => rule.needsNoDigit);
 
 const captureOf = ({ indices: [, [start, end]] }) => ({ start, end });
 
-function spansIn(line, above) {
+function spansIn(line) {
   const spans = [];
   const rules = /\d/.test(line) ? RULES : WORD_RULES;
   for (const { pattern, spanAfter, reason, applies } of rules) {
@@ -28,7 +28,7 @@ function spansIn(line, above) {
       const span = line.slice(start, end);
       const lead = line.slice(Math.max(0, start - CONTEXT_CHARS), start);
       const around = lead + line.slice(start, end + CONTEXT_CHARS);
-      if (!applies || applies({ span, lead, around, line, above })) {
+      if (!applies || applies({ span, lead, around, line })) {
         spans.push({ start, end, reason });
       }
     }
@@ -39,26 +39,51 @@ function spansIn(line, above) {
     .filter(({ start, end }) => start >= covered && (covered = end));
 }
 
-/** Markup often puts a label and its value on two lines. */
-function labelledSpans(line, above, twoAbove) {
-  const isLabel =
-    above.length <= LABEL_MAX_CHARS &&
-    !/\d/.test(above) &&
-    // Between two numbers, only a colon tells which one the label names.
-    (above.endsWith(":") || !/^[\d., ]+$/.test(twoAbove));
-  if (!isLabel || line.length > VALUE_MAX_CHARS || !/\d/.test(line)) return [];
-  const label = `${above.replace(/ ?:$/, "")}: `;
-  return spansIn(label + line, above)
-    .filter(
-      ({ start, end }) => start === label.length && end - start === line.length,
-    )
-    .map(({ reason }) => ({ start: 0, end: line.length, reason }));
+const isLabel = (text) =>
+  text && text.length <= LABEL_MAX_CHARS && !/\d/.test(text);
+const isNumber = (text) => /^\d[\d., ]*[km]?$/i.test(text);
+
+/**
+ * Markup often puts a value and its label on two lines. A label between two
+ * numbers may name either, so it counts only with a colon.
+ */
+function labelsAround(textAt) {
+  const [above, below] = [textAt(-1), textAt(1)];
+  if (above.endsWith(":")) return [above.slice(0, -1).trim()].filter(isLabel);
+  return [
+    !isNumber(textAt(-2)) && above,
+    isNumber(textAt(0)) && !isNumber(textAt(2)) && below,
+  ].filter(isLabel);
 }
 
-/** The stretches of a line that change by themselves, as `[{start, end, reason}]`. */
-export function noiseSpans(line, above = "", twoAbove = "") {
-  const spans = spansIn(line, above.slice(-CONTEXT_CHARS));
-  return spans.length > 0 || !above
-    ? spans
-    : labelledSpans(line, above, twoAbove);
+/**
+ * Gives `spansAt(lines, index)`: the stretches of that line that change by
+ * themselves, as `[{start, end, reason}]`. It reads each wording only once.
+ */
+export function spanFinder() {
+  const known = new Map();
+  function spansOf(text) {
+    if (!known.has(text)) known.set(text, spansIn(text));
+    return known.get(text);
+  }
+
+  return (lines, index) => {
+    const { text } = lines[index];
+    const spans = spansOf(text);
+    if (spans.length > 0 || !/\d/.test(text)) return spans;
+    // A heading below opens something else.
+    const textAt = (step) =>
+      step > 0 && lines[index + step]?.isHeading
+        ? ""
+        : (lines[index + step]?.text ?? "");
+    const whole = ({ reason }) => ({ start: 0, end: text.length, reason });
+    if (isBareToken(text, textAt(-1).slice(-CONTEXT_CHARS)))
+      return [whole({ reason: "Token" })];
+    if (text.length > VALUE_MAX_CHARS) return spans;
+    return labelsAround(textAt)
+      .flatMap((label) => spansOf(`${label}: ${text}`))
+      .filter(({ start, end }) => end - start === text.length)
+      .slice(0, 1)
+      .map(whole);
+  };
 }

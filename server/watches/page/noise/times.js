@@ -11,13 +11,14 @@ const SETS_A_LIMIT = /(?:than|least|most|to|als|mindestens|en az) $/i;
 const NOW =
   wordsOf(`(?:current|server|local|system) (?:date and time|time|date), today is,
   today.s date(?: is)?, (?:the )?time (?:now is|is now|now), it is (?:now|currently),
-  generated, rendered, retrieved, accessed, printed, cached, last (?:checked|refreshed|polled),
-  generiert, abgerufen, aktuelle (?:uhr)?zeit, serverzeit, générée?, nous sommes,
+  generated, rendered, cached, last (?:checked|refreshed|polled),
+  generiert, aktuelle (?:uhr)?zeit, serverzeit, générée?, nous sommes,
   heure actuelle, generad[oa], hora actual, generat[oa], текущее время, 当前时间`);
 // These also date a document, so they need a time of day.
 const FRESHNESS =
   wordsOf(`as (?:of|at), updated?, refreshed, checked, last (?:check|sync|modified),
-  synced, timestamp, stand, aktualisiert, aktualisierung, mise? à jour, actualisée?,
+  synced, timestamp, retrieved, accessed, printed, abgerufen,
+  stand, aktualisiert, aktualisierung, mise? à jour, actualisée?,
   actualizad[oa], actualización, aggiornat[oa], aggiornamento, atualizad[oa], bijgewerkt,
   aktualizacja, stan na, uppdaterad, обновлено, по состоянию на, 更新时间, 更新時間, 更新`);
 const ANNOUNCES =
@@ -25,7 +26,7 @@ const ANNOUNCES =
   (?:closed?|closes|opens?|cancell?ed|suspended|valid|applies|available) as, must,
   nächste, prochaine, próxima`);
 
-const TICKING = String.raw`(?:(?:${DURATION_PART})?\d\d?:\d\d:\d\d|(?=\d)(?:${DURATION_PART}){2,4})`;
+const TICKING = String.raw`(?:(?:${DURATION_PART})?\d\d?:\d\d:\d\d|(?=\d)(?:${DURATION_PART}){2,6})`;
 const ENDS_IN =
   wordsOf(`(?:ends|expires|starts|closes|refresh(?:es|ing)?) in, order within,
   time (?:left|remaining), endet in, termine dans, termina en, uptime, up for`);

@@ -18,6 +18,10 @@ const PUBLISHED =
 const looksRandom = ({ span, lead }) =>
   SCRAMBLED.test(span) && !PUBLISHED.test(lead);
 
+/** Whether a line is one long random word, and the line above does not say why. */
+export const isBareToken = (line, above) =>
+  /^[\da-z]{20,200}$/i.test(line) && looksRandom({ span: line, lead: above });
+
 export const TOKEN_RULES = [
   ...[
     {
@@ -33,10 +37,6 @@ export const TOKEN_RULES = [
       applies: looksRandom,
     },
     { pattern: String.raw`^${MACHINE}:? ([a-z][a-z-]{1,30}\d[\w-]{0,30})$` },
-    {
-      pattern: String.raw`^([\da-z]{20,200})$`,
-      applies: (found) => looksRandom(found) && !PUBLISHED.test(found.above),
-    },
   ].map((rule) => ({ ...rule, reason: "Token" })),
   {
     reason: "Render time",

@@ -1,0 +1,50 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { compareVersions } from "../../testing/pages.js";
+
+const PROSE =
+  "<p>Books may be kept for three weeks and renewed twice at the desk.</p>".repeat(
+    12,
+  );
+const CONTENT = `<h1>Lending</h1>${PROSE}`;
+const MAIN = `<main>${CONTENT}</main>`;
+
+const OUTSIDE = {
+  "a menu": `<nav><a>{Summer|Autumn} reads</a></nav>${MAIN}`,
+  "a menu known by its class": `<ul class="mainMenu"><li><a>{Maps|Music}</a></ul>${CONTENT}`,
+  "links in the footer": `${MAIN}<footer><h4>{Company|About}</h4><a>{Jobs|Careers}</a></footer>`,
+  "links beside <main>": `<div class="x1"><a>{Maps|Music}</a></div>${MAIN}`,
+  "a promotion in the header": `<header><p>{10|20}% off all tote bags</p></header>${MAIN}`,
+  "an advert in the content": `<main>${CONTENT}<div class="ad-slot">{Cars|Boats}</div></main>`,
+  "related products": `<main>${CONTENT}<div class="related-products">{Lamp $9|Desk $80}</div></main>`,
+  "a cookie banner that comes and goes": `${MAIN}{|<div id="cookie-banner">We use cookies.</div>}`,
+  "a dialog that only its words give away": `${MAIN}<div role="dialog"><p>We and {812|815} partners use cookies.</p><button>Accept all</button></div>`,
+  "a menu that lost its markup": `<{nav|div}><a>Maps</a></{nav|div}>${CONTENT}`,
+  "today's date in the masthead": `<header><p>{Monday, 2|Tuesday, 3} March 2026</p></header>${MAIN}`,
+};
+
+const INSIDE = {
+  "a notice in the header": `<header><a>Home</a>{|<p>Closed for snow</p>}</header>${MAIN}`,
+  "opening hours in the footer": `${MAIN}<footer><p>Mon–Fri 9–{17|18}</p></footer>`,
+  "a fact in a sidebar": `${MAIN}<aside><p>Room {Oak|Elm}</p></aside>`,
+  "an article's own header": `<article><header><h2>{Old|New} rules</h2></header>${PROSE}</article>`,
+  "a card's footer": `${CONTENT}<div class="card-footer">{Ready|Waiting}</div>`,
+  "a restaurant's menu": `${CONTENT}<div class="menu"><p>{Leek|Onion} soup</p></div>`,
+  "a policy's section on cookies": `<main>${CONTENT}<div id="cookie-notice"><p>Cookies last {6|13} months.</p></div></main>`,
+  "a policy's section on advertising": `${CONTENT}<section id="advertising"><p>We {never|may} share data.</p></section>`,
+  "a promotional price": `${CONTENT}<div class="promo-price">{$9|$7}</div>`,
+  "the recommended plan": `${CONTENT}<div class="plan most-popular recommended">{$9|$7}</div>`,
+  "text after an unclosed <nav>": `<nav><a>Home</a>${CONTENT}<p>Fee {5|6}`,
+  "a page wrapped in a misleading class": `<div class="cookie-banner-open">${PROSE}<p>Fee {5|6}</div>`,
+  "links that fill <main>": `<main><h1>Files</h1><nav><a>Annual report {2025|2026}</a></nav></main>`,
+  "a page of nothing but a menu": `<nav><a>{Maps|Music}</a></nav>`,
+};
+
+for (const [name, template] of Object.entries(OUTSIDE)) {
+  test(`${name} is not content`, () =>
+    assert.equal(compareVersions(template).changed, false));
+}
+for (const [name, template] of Object.entries(INSIDE)) {
+  test(`${name} is content`, () =>
+    assert.equal(compareVersions(template).changed, true));
+}

@@ -16,6 +16,12 @@ export const DESTINATION_STATES = [
 export const DELIVERY_STATUSES = ["pending", "sent", "failed", "skipped"];
 
 export const PLANS = ["trial", "send", "watch"];
+export const PRODUCT_IDS = [
+  "send_monthly",
+  "send_yearly",
+  "watch_monthly",
+  "watch_yearly",
+];
 
 export const WATCH_KINDS = [
   "page_text",

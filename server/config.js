@@ -1,18 +1,12 @@
 import envPaths from "env-paths";
 import ipaddr from "ipaddr.js";
 import { StartError } from "./platform/errors.js";
+import { isLoopback } from "./platform/http/local.js";
 
 const SECRET_KEY_MIN_CHARS = 16;
 
 function refuse(name, expected) {
   throw new StartError(`${name} must be ${expected}.`);
-}
-
-function isLoopback(host) {
-  const address = host.replace(/^\[|\]$/g, "");
-  return ipaddr.isValid(address)
-    ? ipaddr.process(address).range() === "loopback"
-    : address === "localhost";
 }
 
 /** The settings of one server, or a StartError that names the bad one. */

@@ -1,5 +1,6 @@
 import { mkdirSync } from "node:fs";
 import { createSocketRelay } from "./delivery/push/socketRelay.js";
+import { createLocalBilling } from "./plans/localBilling.js";
 import { systemClock } from "./platform/clock.js";
 import { openDatabase } from "./platform/database/open.js";
 import { StartError } from "./platform/errors.js";
@@ -28,7 +29,7 @@ export async function openServices(config, log, standIns) {
   const secrets = openSecrets(config);
   const db = await openDatabase(config, secrets);
   const events = await openEvents(config, db, log);
-  return {
+  const services = {
     config,
     log,
     secrets,
@@ -43,6 +44,8 @@ export async function openServices(config, log, standIns) {
     print,
     ...standIns,
   };
+  services.billing ??= createLocalBilling(services);
+  return services;
 }
 
 export async function closeServices({ db, events, mailer, outbound, reader }) {

@@ -1,46 +1,51 @@
-import { user as userSchema } from "@webhook-inbox/contract/schemas/accounts";
-import { input, oneOf } from "@webhook-inbox/contract/schemas/common";
-import moment from "moment-timezone";
+import { user } from "@webhook-inbox/contract/schemas/accounts";
+import { noContent } from "@webhook-inbox/contract/schemas/common";
+import { offer, purchaseRequest } from "@webhook-inbox/contract/schemas/plans";
 import { refusal } from "../platform/errors.js";
-import { grantPlan } from "./grant.js";
-
-const PRODUCTS = {
-  send_monthly: { plan: "send", months: 1 },
-  send_yearly: { plan: "send", months: 12 },
-  watch_monthly: { plan: "watch", months: 1 },
-  watch_yearly: { plan: "watch", months: 12 },
-};
-const PROXY_HEADER = /^(forwarded|via|x-forwarded-.*|x-real-ip)$/;
-
-/** Local billing takes no money, so by default only this machine may use it. */
-function isBillingOn(config, request) {
-  if (config.billing) return config.billing === "local";
-  return (
-    config.localOnly &&
-    !Object.keys(request.headers).some((name) => PROXY_HEADER.test(name))
-  );
-}
+import { isDirectlyLocal } from "../platform/http/local.js";
 
 export async function planRoutes(app) {
-  const { services } = app;
+  const { billing, config, db } = app.services;
+
+  // Local billing takes no money, so by default only this machine may use it.
+  const billingFor = (request) =>
+    config.billing ??
+    (config.localOnly && isDirectlyLocal(request) ? "local" : "off");
+
+  app.get(
+    "/billing/products",
+    {
+      schema: { summary: "List the plans on offer", response: { 200: offer } },
+    },
+    (request) => ({ billing: billingFor(request), products: billing.products }),
+  );
 
   app.post(
     "/billing/purchase",
     {
       schema: {
         summary: "Buy a plan",
-        body: input({ productId: oneOf(Object.keys(PRODUCTS)) }, ["productId"]),
-        response: { 200: userSchema },
+        body: purchaseRequest,
+        response: { 200: user },
       },
     },
-    async (request) => {
-      if (!isBillingOn(services.config, request)) throw refusal("billing_off");
-      const { plan, months } = PRODUCTS[request.body.productId];
-      const planExpiresAt = moment
-        .utc(services.clock.now())
-        .add(months, "months")
-        .valueOf();
-      return grantPlan(services, request.owner.id, { plan, planExpiresAt });
+    (request) => {
+      if (billingFor(request) === "off") throw refusal("billing_off");
+      return billing.purchase(request.owner, request.body.productId);
+    },
+  );
+
+  app.post(
+    "/billing/paywall-seen",
+    {
+      schema: {
+        summary: "Clear paywallDue until a send is next refused",
+        response: { 204: noContent },
+      },
+    },
+    async ({ owner }, reply) => {
+      await db("users").where({ id: owner.id }).update({ paywallDue: false });
+      reply.code(204);
     },
   );
 }

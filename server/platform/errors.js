@@ -26,6 +26,10 @@ const CATALOGUE = {
     403,
     "Purchases are turned off on this server. Ask its operator for a plan.",
   ],
+  purchase_declined: [
+    403,
+    "The purchase was declined. Your plan is unchanged.",
+  ],
   not_found: [404, "There is nothing here."],
   method_not_allowed: [405, "Use POST."],
   conflict: [409, "This cannot be done in the present state."],

@@ -5,12 +5,15 @@ import { queryClient } from "~/network/serverCache";
 
 import useLiveQueryOptions from "./useLiveQueryOptions";
 
-/** The answer to `GET path`. Options: `params`, `refetchOn`, `enabled`. */
+/**
+ * The answer to `GET path`. Options: `params`, `refetchOn`, `enabled`, and
+ * `load` where another module makes the request.
+ */
 export default function useServerData(path, options = {}) {
   const shared = useLiveQueryOptions(path, "one", options);
   const { data, error, isLoading, refetch } = useQuery({
     ...shared,
-    queryFn: () => api.get(path, options.params),
+    queryFn: options.load ?? (() => api.get(path, options.params)),
   });
 
   return {

@@ -5,3 +5,7 @@ export function formatCount(count) {
   if (!count) return null;
   return count > SHOWN_MAX ? `${SHOWN_MAX}+` : String(count);
 }
+
+export function formatPrice(amount, currency) {
+  return amount.toLocaleString(undefined, { style: "currency", currency });
+}

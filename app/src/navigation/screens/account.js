@@ -1,1 +1,10 @@
-export default [];
+import Paywall from "~/scenes/Paywall";
+
+export default [
+  {
+    name: "Paywall",
+    path: "plans",
+    title: "account.paywall.title",
+    component: Paywall,
+  },
+];

@@ -2,6 +2,7 @@ import { HOOK_MAX_BYTES } from "@webhook-inbox/contract/limits";
 import { refusal } from "../platform/errors.js";
 import { answerError } from "../platform/http/errorAnswers.js";
 import { readHook } from "./body/hook.js";
+import { queueLargeBodies } from "./body/queue.js";
 import { acceptRawBodies } from "./body/raw.js";
 import { readSend } from "./body/send.js";
 import { createDoor } from "./door.js";
@@ -55,6 +56,7 @@ export async function intakeRoutes(app) {
     schema: hookSchema,
     bodyLimit: HOOK_MAX_BYTES,
     onRequest: [door.identify, door.admit],
+    preParsing: queueLargeBodies(),
     async handler(request) {
       const { body: bytes, headers, source } = request;
       const { name, signingSecret: secret } = source;

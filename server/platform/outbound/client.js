@@ -3,9 +3,10 @@ import {
   FETCH_TIMEOUT_MS,
 } from "@webhook-inbox/contract/limits";
 import { Agent } from "undici";
+import { ACCEPTED_ENCODINGS } from "../decompress.js";
 import { VERSION } from "../version.js";
 import { createAddressPolicy } from "./addresses.js";
-import { ACCEPTED_ENCODINGS, dropBody, readBody } from "./body.js";
+import { dropBody, readBody } from "./body.js";
 import { guardedConnector } from "./connector.js";
 import { OutboundError, asOutboundError } from "./errors.js";
 

@@ -115,8 +115,10 @@ export const check = output({
   at: time,
   value: orNull(text),
   changed: flag,
+  // Whether it is a first read, with nothing before it to compare with.
+  baseline: flag,
   error: orNull(text),
-  // Such as that this is the baseline, or why a change made no card.
+  // Such as why a change made no card.
   note: orNull(text),
   notificationId: orNull(id),
   diff: orNull(

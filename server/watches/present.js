@@ -2,17 +2,20 @@ import { mayNotify } from "../plans/entitlement.js";
 import { toIso } from "../platform/clock.js";
 import { refusal } from "../platform/errors.js";
 import { forKind } from "./aim.js";
+import { pricedThing, subjectOf } from "./page/part/subject.js";
 import { presentPreview } from "./preview.js";
 import { isRunning } from "./rows.js";
 
 const DECIMAL = /^-?\d+(?:\.\d+)?$/;
 
-function isNumeric({ kind, threshold, lastValue }) {
-  return (
-    kind === "number_threshold" ||
-    (kind === "json_threshold" &&
-      (threshold !== null || DECIMAL.test(lastValue)))
-  );
+const isPrice = (selector) =>
+  subjectOf(selector) === "price" || Boolean(pricedThing(selector));
+
+function isNumeric({ kind, selector, threshold, lastValue }) {
+  if (kind === "json_threshold")
+    return threshold !== null || DECIMAL.test(lastValue);
+  if (kind === "page_part") return DECIMAL.test(lastValue) && isPrice(selector);
+  return kind === "number_threshold";
 }
 
 export function presentWatch(watch, user, now) {

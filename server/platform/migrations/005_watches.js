@@ -71,6 +71,7 @@ export async function up(db) {
     table.text("id").notNullable();
     table.bigint("at").notNullable();
     table.boolean("changed").notNullable();
+    table.boolean("baseline").notNullable().defaultTo(false);
     table.text("value");
     table.text("error");
     table.text("note");

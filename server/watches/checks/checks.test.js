@@ -156,7 +156,7 @@ test("a page's checks", async (t) => {
       .db("baselines")
       .where({ watchId: watch.id })
       .update({ baseline: JSON.stringify({ version: 0, value: "old" }) });
-    assert.match((await watch.checkWith(loans("four"))).note, /baseline/);
+    assert.equal((await watch.checkWith(loans("four"))).baseline, true);
     assert.deepEqual(await watch.cards(), []);
   });
 

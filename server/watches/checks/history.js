@@ -9,6 +9,7 @@ export function presentCheck({ ignoreRule, ...check }) {
     ...check,
     at: toIso(check.at),
     changed: Boolean(check.changed),
+    baseline: Boolean(check.baseline),
     diff: JSON.parse(check.diff),
     ignored: JSON.parse(check.ignored) ?? [],
     ignorable: ignoreRule !== null,

@@ -63,11 +63,19 @@ function afterRead(watch, found, now) {
   };
 }
 
-function noteFor({ first, sighting }) {
-  if (first) return "The baseline that later checks are compared with.";
+function noteFor({ sighting }) {
   return sighting
     ? "A change showed on only one of two reads. You will be told if the next check shows it too."
     : null;
+}
+
+function diffOf({ lastValue }, { diff, value }) {
+  return (
+    diff ?? [
+      { op: "removed", text: lastValue },
+      { op: "added", text: value },
+    ]
+  );
 }
 
 /** What a check's findings mean: the watch's new columns, its history row, its card. */
@@ -90,11 +98,12 @@ export function outcomeOf(watch, found, now) {
       watchId: watch.id,
       at: now,
       changed: Boolean(found.changed),
+      baseline: Boolean(found.first),
       value: found.error ? null : (found.value ?? watch.lastValue),
       error: found.error ?? null,
       note: noteFor(found),
       notificationId: null,
-      diff: toJson(found.changed ? found.diff : null),
+      diff: toJson(found.changed ? diffOf(watch, found) : null),
       ignored: toJson(found.ignored),
       ignoreRule: toJson(found.changed ? found.ignore : null),
     },

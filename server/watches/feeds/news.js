@@ -42,11 +42,16 @@ export function compareNews({ name, count, entries }, plural, announce) {
     ...entries.map(bullet),
     ...(unlisted > 0 ? [`and ${unlisted} more`] : []),
   ];
+  const list = lines.join("\n");
   const wording =
     count === 1
       ? announce(entries[0])
-      : { title: `${count} new ${plural}: ${name}`, body: lines.join("\n") };
-  return { changed: true, message: { ...wording, url: entries[0].url } };
+      : { title: `${count} new ${plural}: ${name}`, body: list };
+  return {
+    changed: true,
+    message: { ...wording, url: entries[0].url },
+    diff: [{ op: "added", text: list }],
+  };
 }
 
 function bullet(entry) {

@@ -43,6 +43,7 @@ export function compareStatuspage(baseline, { value, state }) {
   return {
     changed: true,
     message: { title: `${state.name}: ${value}`, body, url: state.url },
+    diff: [{ op: "same", text: body }],
   };
 }
 

@@ -1,11 +1,10 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import Icon from "~/components/Icon";
+import IconTile from "~/components/IconTile";
 import Text from "~/components/Text";
 import { formatRelative } from "~/i18n/time";
 import useClock from "~/lib/useClock";
-import { RADIUS, TOUCH_SIZE, useThemed } from "~/theme";
 
 export const KIND_ICONS = {
   token: "console-line",
@@ -16,7 +15,6 @@ export const KIND_ICONS = {
 /** A source's name, kind and last-seen time, with `children` at the right. */
 export default function SourceHeading({ source, children }) {
   const { t } = useTranslation();
-  const styles = useThemed(stylesFor);
   const seen = useClock(() =>
     source.lastSeenAt
       ? t("sources.seen", { when: formatRelative(source.lastSeenAt) })
@@ -25,9 +23,7 @@ export default function SourceHeading({ source, children }) {
 
   return (
     <View style={styles.heading}>
-      <View style={styles.tile}>
-        <Icon name={KIND_ICONS[source.kind]} size={24} />
-      </View>
+      <IconTile name={KIND_ICONS[source.kind]} />
       <View style={styles.texts}>
         <Text weight="bold">{source.name}</Text>
         <Text variant="secondary">
@@ -39,15 +35,7 @@ export default function SourceHeading({ source, children }) {
   );
 }
 
-const stylesFor = ({ tints }) => ({
+const styles = StyleSheet.create({
   heading: { flexDirection: "row", alignItems: "center", gap: 12 },
-  tile: {
-    width: TOUCH_SIZE,
-    height: TOUCH_SIZE,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: RADIUS.card,
-    backgroundColor: tints.primary,
-  },
   texts: { flex: 1 },
 });

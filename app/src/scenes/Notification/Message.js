@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
-import { Linking, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import Button from "~/components/Button";
 import Card from "~/components/Card";
 import Text from "~/components/Text";
 import CardPills from "~/containers/CardPills";
+import openLink from "~/containers/openLink";
 import { formatDateTime } from "~/i18n/time";
-import { showMessage } from "~/stores";
 import { SPACE } from "~/theme";
 
 // As the server prints a payload that it does not know.
@@ -15,8 +15,6 @@ const PRINTED_JSON = /^[[{]\n/;
 export default function Message({ card }) {
   const { t } = useTranslation();
   const { title, body, url } = card;
-  const openLink = () =>
-    Linking.openURL(url).catch(() => showMessage(t("inbox.detail.linkFailed")));
 
   return (
     <Card>
@@ -55,7 +53,7 @@ export default function Message({ card }) {
           <Button
             icon="open-in-new"
             label={t("inbox.detail.openLink")}
-            onPress={openLink}
+            onPress={() => openLink(url)}
             testID="notification-link"
           />
         </>

@@ -1,12 +1,11 @@
 import { useTranslation } from "react-i18next";
 
+import PickerRow from "~/components/PickerRow";
 import ReachPicker from "~/components/ReachPicker";
 import RowGroup from "~/components/RowGroup";
 import Section from "~/components/Section";
 import SwitchRow from "~/components/SwitchRow";
 import DestinationPicker from "~/containers/DestinationPicker";
-
-import PickerRow from "./PickerRow";
 
 /** `children` are further rows. */
 export default function EffectsSection({ form, children }) {

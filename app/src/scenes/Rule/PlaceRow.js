@@ -1,8 +1,7 @@
 import { useTranslation } from "react-i18next";
 
+import PickerRow from "~/components/PickerRow";
 import { ruleInWords } from "~/containers/RuleSentence";
-
-import PickerRow from "./PickerRow";
 
 /** Where a rule stands among the `others`, from 0. */
 export default function PlaceRow({ others, ...choice }) {

@@ -1,10 +1,10 @@
 import { useState } from "react";
 
-import NavRow from "~/components/NavRow";
-import PickerSheet from "~/components/PickerSheet";
+import NavRow from "./NavRow";
+import PickerSheet from "./PickerSheet";
 
 /** A row that shows the chosen one of `options` and opens them in a sheet. */
-export default function PickerRow({ icon, label, ...choices }) {
+export default function PickerRow({ icon, label, disabled, ...choices }) {
   const [open, setOpen] = useState(false);
   const { options, value, testID } = choices;
 
@@ -13,7 +13,8 @@ export default function PickerRow({ icon, label, ...choices }) {
       <NavRow
         icon={icon}
         label={label}
-        value={options.find((option) => option.value === value).label}
+        value={options.find((option) => option.value === value)?.label ?? value}
+        disabled={disabled}
         onPress={() => setOpen(true)}
         testID={testID}
       />

@@ -27,6 +27,8 @@ const ROUND_THOUSANDS = /\d\d[.,]\d\d0/;
 const DOT_WITHOUT_ENGLISH_SIGN = /^(?![A-Z]{0,3}[$£€]).*\d\.\d/;
 const RANGE_DASH = /^ ?[-–—~～] ?$/;
 const CURRENCY_MAX_CHARS = 12;
+/** A part with this many amounts is a listing, and none of them is "the" one. */
+export const LISTING_AMOUNTS = 50;
 // "119. 95" and "19€99", as text comes out when the cents are set apart.
 const LOOSE_CENTS = /^(?:\s?[.,]\s?|\s?(€) ?)(\d\d)(?![\d%]|[.,]\d| ?[a-z]{4})/;
 

@@ -1,8 +1,10 @@
 import { labelsOf } from "./labels.js";
-import { oncePerOutline } from "./outline.js";
-import { hasWords, stemsOf } from "./words.js";
+import { linesOf, oncePerOutline } from "./outline.js";
+import { hasWords, nameKey, stemsOf } from "./words.js";
 
 const NAMING_ATTRIBUTES = ["id", "aria-label", "data-testid", "itemprop"];
+const LINE_MAX_CHARS = 300;
+const MENTIONS_MAX = 1000;
 
 const squash = (name) => name.toLowerCase().replace(/[\s_-]/g, "");
 
@@ -40,7 +42,24 @@ export const withStems = (outline, { words }) =>
   labelsByStems(outline, words.join());
 
 export const withWords = (outline, { words }) =>
-  labelsOf(outline).filter(({ key }) => hasWords(key, words));
+  firstWithWords(labelsOf(outline), words);
+
+export const linesWithWords = (outline, { words }) =>
+  firstWithWords(keyedLinesOf(outline), words);
+
+const keyedLinesOf = oncePerOutline((outline) =>
+  linesOf(outline)
+    .filter(({ text }) => text.length <= LINE_MAX_CHARS)
+    .map((line) => ({ key: nameKey(line.text), ...line })),
+);
+
+function firstWithWords(items, words) {
+  const found = [];
+  for (const item of items) {
+    if (hasWords(item.key, words) && found.push(item) === MENTIONS_MAX) break;
+  }
+  return found;
+}
 
 export const elementsNamed = (outline, key) =>
   elementsByName(outline, squash(key));

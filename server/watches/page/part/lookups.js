@@ -1,21 +1,18 @@
 import { cssRanges } from "./css.js";
-import { elementsNamed, withKey, withStems, withWords } from "./indexes.js";
 import {
-  elementAt,
-  holds,
-  lineage,
-  linesOf,
-  oncePerOutline,
-  outermost,
-  sizeOf,
-} from "./outline.js";
-import { hasWords, nameKey } from "./words.js";
+  elementsNamed,
+  linesWithWords,
+  withKey,
+  withStems,
+  withWords,
+} from "./indexes.js";
+import { elementAt, holds, lineage, outermost, sizeOf } from "./outline.js";
+import { nameKey } from "./words.js";
 
 const LOOKS_LIKE_CSS = /[#.[*>+~]|:[a-z]/;
 const ONLY_TAGS = /^[a-z][a-z\d-]*(?:,? [a-z][a-z\d-]*)*$/;
 const HEADLINE = /^(?:the )?(?:(?:main|top|page) )?(?:headline|heading|title)$/;
 const NAME_MAX_WORDS = 10;
-const LINE_MAX_CHARS = 300;
 // A name that is used more often than this picks out nothing.
 const MATCHES_MAX = 50;
 
@@ -104,21 +101,14 @@ function byHeadingWords(outline, { key, words, inScope }) {
     );
 }
 
-const keyedLinesOf = oncePerOutline((outline) =>
-  linesOf(outline)
-    .filter((line) => line.text.length <= LINE_MAX_CHARS)
-    .map((line) => [nameKey(line.text), line]),
-);
-
 function byLineWords(outline, { key, words, inScope }) {
   const isMenuItem = (line) =>
     !/\d/.test(line.text) &&
     lineage(elementAt(outline, line.start), 3).some(({ name }) => name === "a");
-  return keyedLinesOf(outline)
-    .filter(([lineKey]) => lineKey !== key && hasWords(lineKey, words))
-    .filter(([, line]) => inScope(line) && !isMenuItem(line))
+  return linesWithWords(outline, { words })
+    .filter((line) => line.key !== key && inScope(line) && !isMenuItem(line))
     .slice(0, MATCHES_MAX)
-    .map(([, line]) => [line]);
+    .map((line) => [line]);
 }
 
 function byAttribute(outline, { key, inScope }) {

@@ -1,7 +1,7 @@
-import { amountsOn } from "./amounts.js";
+import { LISTING_AMOUNTS, amountsOn } from "./amounts.js";
 import { findPart } from "./find.js";
 import { locate } from "./locate.js";
-import { holds, lineAt, textIn } from "./outline.js";
+import { itemsIn, lineAt, textIn } from "./outline.js";
 import { priceWithin, productPriceOn } from "./shop/price.js";
 import { buyButtonOf, isElsewhere } from "./shop/product.js";
 import { subjectOf } from "./subject.js";
@@ -31,7 +31,10 @@ export function findNumber(outline, selector, memory) {
 }
 
 function areOne(amounts) {
-  return new Set(amounts.map(({ value }) => value)).size === 1;
+  return (
+    amounts.length < LISTING_AMOUNTS &&
+    new Set(amounts.map(({ value }) => value)).size === 1
+  );
 }
 
 /** On a product's page, "drops below 50" speaks of the price. */
@@ -62,8 +65,8 @@ function namedNumbers(outline, selector, memory) {
 
 /** A part's numbers, cut down to one where its wording leaves no doubt. */
 function numbersIn(outline, part, selector) {
-  const all = amountsOn(outline).filter((amount) => holds(part, amount));
-  if (all.length < 2) return all;
+  const all = itemsIn(amountsOn(outline), part, LISTING_AMOUNTS);
+  if (all.length < 2 || all.length === LISTING_AMOUNTS) return all;
   const price =
     all.every(({ currency }) => currency) && priceWithin(outline, part);
   const main = all.filter(

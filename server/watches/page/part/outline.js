@@ -95,15 +95,25 @@ export function oncePerOutline(compute) {
   };
 }
 
-/** The last of `items`, sorted by `start`, that starts at or before a position. */
-export function itemAt(items, position) {
+function countUpTo(items, position) {
   let [low, high] = [0, items.length];
   while (low < high) {
     const middle = (low + high) >> 1;
     if (items[middle].start <= position) low = middle + 1;
     else high = middle;
   }
-  return items[low - 1];
+  return low;
+}
+
+/** The last of `items`, sorted by `start`, that starts at or before a position. */
+export const itemAt = (items, position) =>
+  items[countUpTo(items, position) - 1];
+
+/** The first `limit` of `items`, sorted by `start`, that lie inside a range. */
+export function itemsIn(items, range, limit) {
+  const first = countUpTo(items, range.start - 1);
+  const last = Math.min(first + limit, countUpTo(items, range.end));
+  return items.slice(first, last).filter((item) => holds(range, item));
 }
 
 export const linesOf = oncePerOutline((outline) => {

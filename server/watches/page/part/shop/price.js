@@ -1,5 +1,5 @@
-import { asPrice } from "../amounts.js";
-import { holds, oncePerOutline } from "../outline.js";
+import { LISTING_AMOUNTS, asPrice } from "../amounts.js";
+import { itemsIn, oncePerOutline } from "../outline.js";
 import { offersOn } from "./offers.js";
 import { buyButtonOf, distanceFromTitle, isElsewhere } from "./product.js";
 import { shownPricesOn } from "./shownPrices.js";
@@ -9,6 +9,7 @@ const SURE_SCORE = 6;
 /** Nearness counts half at this distance. */
 const NEAR_TITLE_CHARS = 600;
 const NEAR_BUTTON_CHARS = 150;
+const RANKED_MAX = 500;
 
 /**
  * The price of the page's own product, or null: `{value, text, currency, sure,
@@ -27,8 +28,10 @@ export const productPriceOn = oncePerOutline((outline) => {
 
 /** The one selling price in a part of the page, or null. */
 export function priceWithin(outline, part) {
-  const [best, ...others] = shownPricesOn(outline)
-    .filter((price) => holds(part, price) && !price.struck && price.score > -2)
+  const prices = itemsIn(shownPricesOn(outline), part, LISTING_AMOUNTS);
+  if (prices.length === LISTING_AMOUNTS) return null;
+  const [best, ...others] = prices
+    .filter(({ struck, score }) => !struck && score > -2)
     .sort((a, b) => b.score - a.score);
   const isTied = others.some(
     ({ score, value }) => score === best.score && value !== best.value,
@@ -42,11 +45,12 @@ function ranked(outline) {
   let ahead = 0;
   return shownPricesOn(outline)
     .filter((price) => !isElsewhere(outline, price))
-    .map((price) => ({ ...price, distance: distanceFromTitle(outline, price) }))
+    .map((price) => ({ price, distance: distanceFromTitle(outline, price) }))
     .sort((a, b) => a.distance - b.distance)
-    .map((price) => {
+    .slice(0, RANKED_MAX)
+    .map(({ price, distance }) => {
       const place =
-        (3 + 1 / (1 + ahead)) * nearness(price.distance, NEAR_TITLE_CHARS) +
+        (3 + 1 / (1 + ahead)) * nearness(distance, NEAR_TITLE_CHARS) +
         (button
           ? 1.5 * nearness(button.start - price.end, NEAR_BUTTON_CHARS)
           : 0);

@@ -34,7 +34,7 @@ export const shownPricesOn = oncePerOutline((outline) => {
     if (!amount.currency && !isBarePrice(context)) continue;
     previousEnd = amount.end;
     const score = scoreOf(context);
-    const price = { ...asPrice(amount), score, struck: isStruck(context) };
+    const price = { score, struck: isStruck(context), ...asPrice(amount) };
     const dearer =
       prices.length > 0 && dearerOfPair(outline, prices.at(-1), price);
     if (dearer) dearer.score -= 1.5;

@@ -42,6 +42,8 @@ export const CAPPED_WATCHES = 3;
 
 export const CODE_LIFETIME_MS = 10 * MINUTE_MS;
 export const CODE_MAX_TRIES = 5;
+export const PASSKEYS_MAX = 20;
+export const CHALLENGE_LIFETIME_MS = 5 * MINUTE_MS;
 
 export const SENTENCE_MAX_CHARS = 300;
 /** Drafts are free on every plan, so an agent in a loop must not pile them up. */

@@ -7,6 +7,7 @@ import {
   text,
 } from "@webhook-inbox/contract/schemas/common";
 import { SECOND_MS } from "@webhook-inbox/contract/time";
+import { passkeyRoutes } from "./accounts/passkeys/routes.js";
 import { accountRoutes } from "./accounts/routes.js";
 import { ownerOfToken } from "./accounts/signIns.js";
 import { deliveryRoutes } from "./delivery/routes.js";
@@ -31,6 +32,7 @@ import { workflowRoutes } from "./workflows/routes.js";
 
 const OWNER_FEATURES = [
   accountRoutes,
+  passkeyRoutes,
   planRoutes,
   sourceRoutes,
   inboxRoutes,

@@ -45,6 +45,15 @@ export function readConfig(env, { demo = false } = {}) {
     });
   }
 
+  /** What an Android app gives a passkey in place of a web origin. */
+  function androidOrigin(name) {
+    const hex = text(name)?.replaceAll(":", "");
+    if (!hex) return null;
+    if (!/^[0-9a-f]{64}$/i.test(hex))
+      refuse(name, "a SHA-256 fingerprint of 64 hexadecimal digits");
+    return `android:apk-key-hash:${Buffer.from(hex, "hex").toString("base64url")}`;
+  }
+
   const host = text("HOST") ?? "127.0.0.1";
   const port = Number(text("PORT") ?? 8080);
   if (!Number.isInteger(port) || port < 0 || port > 65535)
@@ -85,6 +94,7 @@ export function readConfig(env, { demo = false } = {}) {
     mailFrom: text("MAIL_FROM") ?? `inbox@${address?.hostname ?? "localhost"}`,
     allowPrivateTargets: ranges("ALLOW_PRIVATE_TARGETS"),
     trustProxy: ranges("TRUST_PROXY"),
+    androidOrigin: androidOrigin("ANDROID_CERT_SHA256"),
     billing: choice("BILLING", ["local", "off"]) ?? null,
     rateLimits: choice("RATE_LIMITS", ["on", "off"]) !== "off",
   };

@@ -27,10 +27,15 @@ function checkIssueLimits(newestFirst, now) {
 }
 
 /** A new one-time code for `purpose`, which ends any earlier one. */
-export async function issueCode({ db, clock, secrets, config }, purpose) {
+export async function issueCode(
+  { db, clock, secrets, config },
+  purpose,
+  userId = null,
+) {
   const subject = secrets.digest(purpose);
   const createdAt = clock.now();
-  const code = String(randomInt(1_000_000)).padStart(6, "0");
+  // From 1, because 000000 is the demo's code and works nowhere else.
+  const code = String(randomInt(1, 1_000_000)).padStart(6, "0");
   await db.transaction(async (trx) => {
     if (config.rateLimits) {
       checkIssueLimits(
@@ -44,6 +49,7 @@ export async function issueCode({ db, clock, secrets, config }, purpose) {
     await trx("codes").where({ subject }).update({ digest: null });
     await trx("codes").insert({
       id: newId(),
+      userId,
       subject,
       digest: secrets.digest(purpose + code),
       createdAt,
@@ -68,6 +74,12 @@ export async function redeemCode({ db, clock, secrets }, purpose, typed) {
     .where({ digest: secrets.digest(purpose + typed.replace(/\D/g, "")) })
     .update({ digest: null });
   if (!redeemed) throw refusal("wrong_code", { field: "code" });
+}
+
+export async function forgetCodes({ secrets }, trx, purpose) {
+  await trx("codes")
+    .where({ subject: secrets.digest(purpose) })
+    .delete();
 }
 
 export async function forgetOldCodes({ db, clock }) {

@@ -1,7 +1,7 @@
 import { CODE_LIFETIME_MS } from "@webhook-inbox/contract/limits";
 import { MINUTE_MS } from "@webhook-inbox/contract/time";
 import { refusal } from "../platform/errors.js";
-import { issueCode, redeemCode } from "./codes.js";
+import { forgetCodes, issueCode, redeemCode } from "./codes.js";
 import { startSignIn } from "./signIns.js";
 import { findOrCreateUser, normaliseEmail } from "./users.js";
 
@@ -43,4 +43,8 @@ export async function signInWithCode(
     services,
     await findOrCreateUser(services, email, timeZone),
   );
+}
+
+export function forgetSignInCodes(services, trx, email) {
+  return forgetCodes(services, trx, purposeFor(email));
 }

@@ -6,18 +6,12 @@ import {
 } from "@webhook-inbox/contract/schemas/accounts";
 import { noContent } from "@webhook-inbox/contract/schemas/common";
 import { settings } from "@webhook-inbox/contract/schemas/settings";
-import { HOUR_MS, MINUTE_MS } from "@webhook-inbox/contract/time";
+import { HOUR_MS } from "@webhook-inbox/contract/time";
 import { presentUser } from "../plans/entitlement.js";
 import { forgetOldCodes } from "./codes.js";
 import { sendSignInCode, signInWithCode } from "./emailSignIn.js";
 import { saveSettings, settingsOf } from "./settings.js";
-import { forgetOldSignIns } from "./signIns.js";
-
-// Per client address, and roomy enough for an office behind one.
-const SIGN_IN_DOOR = {
-  public: true,
-  rateLimit: { max: 60, timeWindow: 10 * MINUTE_MS },
-};
+import { SIGN_IN_DOOR, forgetOldSignIns } from "./signIns.js";
 
 export async function accountRoutes(app) {
   const { services } = app;

@@ -1,9 +1,16 @@
-import { DAY_MS } from "@webhook-inbox/contract/time";
+import { DAY_MS, MINUTE_MS } from "@webhook-inbox/contract/time";
 import { presentUser } from "../plans/entitlement.js";
 import { refusal } from "../platform/errors.js";
 import { newId } from "../platform/ids.js";
 
 const SIGN_IN_DAYS = 180;
+
+/** The `config` of a route that signs people in. */
+export const SIGN_IN_DOOR = {
+  public: true,
+  // Per client address, and roomy enough for an office behind one.
+  rateLimit: { max: 60, timeWindow: 10 * MINUTE_MS },
+};
 
 /** Between server parts only. Without a `signInId`, all of the user's ended. */
 export const SIGN_IN_ENDED = "signIn.ended";

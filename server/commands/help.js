@@ -13,5 +13,6 @@ Settings, as environment variables:
   SMTP_URL, MAIL_FROM       Mail; without it, sign-in codes are printed here
   ALLOW_PRIVATE_TARGETS     Private CIDR ranges that watches and webhooks may reach
   TRUST_PROXY               Proxy addresses whose forwarding headers are believed
+  ANDROID_CERT_SHA256       The signing certificate of your Android build, for passkeys
   BILLING                   local or off
   RATE_LIMITS               on or off`;

@@ -14,7 +14,10 @@ const CATALOGUE = {
     "This source accepts only signed requests, on its webhook URL.",
   ],
   wrong_code: [401, "That code is wrong or has expired."],
-  wrong_passkey: [401, "That passkey was not accepted."],
+  wrong_passkey: [
+    401,
+    "That passkey was not accepted. It may have been removed: sign in with a code.",
+  ],
   signed_out: [401, "Sign in to continue."],
   trial_used: [
     402,

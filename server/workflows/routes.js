@@ -1,6 +1,7 @@
 import { signOutRequest } from "@webhook-inbox/contract/schemas/accounts";
 import { noContent } from "@webhook-inbox/contract/schemas/common";
 import { SECOND_MS } from "@webhook-inbox/contract/time";
+import { deleteAccount } from "./deleteAccount.js";
 import { noticeSilentSenders } from "./noticeSilentSenders.js";
 import { signOut } from "./signOut.js";
 
@@ -21,6 +22,20 @@ export async function workflowRoutes(app) {
     },
     async (request, reply) => {
       await signOut(services, request.owner, request.body);
+      reply.code(204);
+    },
+  );
+
+  app.delete(
+    "/me",
+    {
+      schema: {
+        summary: "Delete the account and all that it holds",
+        response: { 204: noContent },
+      },
+    },
+    async (request, reply) => {
+      await deleteAccount(services, request.owner);
       reply.code(204);
     },
   );

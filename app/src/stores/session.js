@@ -1,6 +1,6 @@
 import { create } from "zustand";
 
-import { apiEvents, pointApiAt } from "~/network/api";
+import api, { apiEvents, pointApiAt } from "~/network/api";
 import { forgetServerData, restoreServerData } from "~/network/serverCache";
 import pushGateway from "~/notifications/pushGateway";
 import tokenVault from "~/storage/tokenVault";
@@ -41,6 +41,11 @@ export function lapseSession() {
 export async function signOut() {
   // Leaving a device has to work offline too.
   await pushGateway.unregister().catch(() => {});
+  await endSession();
+}
+
+export async function deleteAccount() {
+  await api.delete("/me");
   await endSession();
 }
 

@@ -18,7 +18,7 @@ function checkAwaitsCode(services, destination) {
 
 export async function mailConfirmationCode(services, owner, destination) {
   checkAwaitsCode(services, destination);
-  const code = await issueCode(services, purposeFor(destination));
+  const code = await issueCode(services, purposeFor(destination), owner.id);
   const { error } = await sendMail(services, destination, {
     subject: `Your confirmation code is ${code}`,
     text: `${owner.email} wants Webhook Inbox to send notifications to this address. To agree, enter ${code} in the app within ${CODE_LIFETIME_MS / MINUTE_MS} minutes.\n\nIf you do nothing, no notifications are sent here.\n`,

@@ -23,6 +23,8 @@ export async function up(db) {
 
   await db.schema.createTable("codes", (table) => {
     table.text("id").primary();
+    // Null for a sign-in code, which may come before its account.
+    belongsTo(table, "userId", "users");
     table.text("subject").notNullable().index();
     table.text("digest");
     table.integer("tries").notNullable().defaultTo(0);
@@ -32,6 +34,23 @@ export async function up(db) {
   await db.schema.createTable("signIns", (table) => {
     table.text("id").primary();
     belongsTo(table, "userId", "users").notNullable().index();
+    table.bigint("expiresAt").notNullable();
+  });
+
+  await db.schema.createTable("passkeys", (table) => {
+    table.text("id").primary();
+    belongsTo(table, "userId", "users").notNullable().index();
+    table.text("credentialId").notNullable().unique();
+    table.text("publicKey").notNullable();
+    table.bigint("counter").notNullable();
+    table.text("name").notNullable();
+    table.bigint("createdAt").notNullable();
+    table.bigint("lastUsedAt");
+  });
+
+  await db.schema.createTable("challenges", (table) => {
+    table.text("digest").primary();
+    belongsTo(table, "userId", "users");
     table.bigint("expiresAt").notNullable();
   });
 }

@@ -1,3 +1,4 @@
+import Passkeys from "~/scenes/Passkeys";
 import Paywall from "~/scenes/Paywall";
 
 export default [
@@ -6,5 +7,11 @@ export default [
     path: "plans",
     title: "account.paywall.title",
     component: Paywall,
+  },
+  {
+    name: "Passkeys",
+    path: "passkeys",
+    title: "account.passkeys.title",
+    component: Passkeys,
   },
 ];

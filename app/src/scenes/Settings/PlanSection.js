@@ -11,7 +11,7 @@ import PlanRow from "~/containers/PlanRow";
 import RestoreButton from "~/containers/RestoreButton";
 import usePlan from "~/hooks/usePlan";
 
-function UsageRow({ name, icon, count, limit }) {
+function UsageRow({ name, icon, count, limit, description }) {
   const { t } = useTranslation();
   const isFull = limit !== null && count >= limit;
   return (
@@ -24,6 +24,7 @@ function UsageRow({ name, icon, count, limit }) {
           ? t("account.plan.unlimited")
           : t("account.plan.used", { used: count, limit })
       }
+      description={description}
       testID={`plan-${name}`}
     />
   );
@@ -46,7 +47,14 @@ export default function PlanSection() {
               count={user.trialNotificationsUsed}
               limit={user.plan === "trial" ? TRIAL_NOTIFICATIONS : null}
             />
-            <UsageRow name="watches" icon="eye-outline" {...user.watches} />
+            <UsageRow
+              name="watches"
+              icon="eye-outline"
+              description={
+                user.plan === "send" && t("account.plan.noNewWatches")
+              }
+              {...user.watches}
+            />
           </RowGroup>
         )}
       </WhenReady>

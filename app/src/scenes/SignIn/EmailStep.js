@@ -5,10 +5,12 @@ import { useTranslation } from "react-i18next";
 import Button from "~/components/Button";
 import Card from "~/components/Card";
 import TextField from "~/components/TextField";
+import useAction from "~/hooks/useAction";
 import api from "~/network/api";
 import ownOrigin from "~/network/ownOrigin";
+import { signInWithPasskey } from "~/network/passkeys";
 import readServerAddress from "~/network/readServerAddress";
-import { chooseServer, useDevice } from "~/stores";
+import { beginSession, chooseServer, useDevice } from "~/stores";
 
 import useSignInForm from "./useSignInForm";
 
@@ -43,6 +45,11 @@ export default function EmailStep({ email: lastEmail, onSent }) {
       await api.post("/auth/code", { email });
       onSent({ email, codeIn: whereCodesGo(health) });
     },
+  });
+  const passkey = useAction(async () => {
+    if (!(await form.trigger("server", { shouldFocus: true }))) return;
+    chooseServer(readServerAddress(form.getValues("server")));
+    await beginSession(await signInWithPasskey());
   });
 
   return (
@@ -79,6 +86,14 @@ export default function EmailStep({ email: lastEmail, onSent }) {
         busy={form.busy}
         onPress={form.submit}
         testID="sign-in-send"
+      />
+      <Button
+        variant="secondary"
+        icon="fingerprint"
+        label={t("account.passkeys.signIn")}
+        busy={passkey.busy}
+        onPress={passkey.run}
+        testID="sign-in-passkey"
       />
     </Card>
   );

@@ -51,6 +51,23 @@ for (const [template, title] of [
     assert.equal(compareVersions(template).message.title, title));
 }
 
+test("a diff does not quote the old form of a line that changed too", () => {
+  const { diff } = compareVersions("<p>Cases<p>{339|327}<p>{84|80}");
+  assert.equal(
+    diff.map(({ text }) => text).join("/"),
+    "Cases\n/339/327/\n\n/84/80",
+  );
+});
+
+test("a page that lost its heading and all its content could not be read", () => {
+  const page = (content) => `<title>Jobs</title><p>Home</p>${content}`;
+  const full = page(
+    `<h1>Jobs</h1>${"<p>A post in the archive</p>".repeat(200)}`,
+  );
+  assert.match(comparePages(full, page("")).error, /almost empty/);
+  assert.equal(comparePages(full, page("<h1>Jobs</h1>")).changed, true);
+});
+
 test("a page of more than 50,000 lines is refused", () => {
   assert.match(read("a/".repeat(50_001)).error, /more than 50,000 lines/);
 });

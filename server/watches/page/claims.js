@@ -1,7 +1,9 @@
 import { finderOf } from "./patterns.js";
+import { SELLS } from "./wording.js";
 
 const NAMES_MAX_CHARS = 300;
 const TEASER_MAX_CHARS = 200;
+const MENU_MIN_LINKS = 3;
 
 // Each finder reads an element's id, role, label and classes, split into words.
 const CONSENT_TOOL =
@@ -17,14 +19,16 @@ const ADVERT =
   advert(?:isement|ising)?(?=$|,), adsbygoogle, sponsored, outbrain, taboola`);
 const SUGGESTIONS =
   finderOf(`(?:related|recommended|similar|popular) (?:products|posts|articles|stories|items|content|links),
-  recently viewed, recent articles, also (?:bought|like|viewed), most (?:read|viewed), (?:cross|up) ?sells?`);
-const PROMOTION = finderOf(
-  "promo(?:tions?|s)?(?! (?:price|code)), newsletter, trending, related, recommendations",
-);
+  recently viewed, recent articles, also (?:bought|like|viewed), most (?:read|viewed), (?:cross|up) ?sells?,
+  testimonials?`);
+const EXTRAS = finderOf("newsletter, trending, related, recommendations");
+const PROMOTION = finderOf("promo(?:tions?|s)?(?! (?:price|code))");
 const NOTICE = finderOf("alerts?, notice, warning, emergency, status");
-const MENU = finderOf(
-  "nav, navbar, navigation, (?:mega|sub|main)?menu, breadcrumbs?, sidebar",
-);
+const NAVIGATION = finderOf("nav, navbar, navigation, breadcrumbs?");
+const SIDE = finderOf("(?:mega|sub|main)?menu, sidebar");
+const TOP_BAR = finderOf("navbar, breadcrumbs?");
+const FOOTER =
+  /(?<!(?:card|panel|modal|post|entry|article|item|product|table|box|section) )footer/;
 const MARGIN =
   /(?:^|, )(?:(?:site|global|main|app) )?(?:header(?:$|,| (?:wrap|container|top|inner))|(?:page )?footer|masthead|top ?bar)/;
 // Most elements are named for none of these, and one test spares them the rest.
@@ -80,9 +84,29 @@ function insertClaim(names, { name }, holds, outer) {
   }
   if (isOverlay && holds.consentButton && holds.cookies) return "cookies";
   // On a page of classifieds, each listing is an "ad".
-  const isAdvert = ADVERT.test(names) && !/^(?:li|article|tr)$/.test(name);
+  const isAdvert =
+    ADVERT.test(names) &&
+    holds.chars <= TEASER_MAX_CHARS &&
+    !/^(?:li|article|tr)$/.test(name);
   return isAdvert || SUGGESTIONS.test(names) ? "promotion" : null;
 }
+
+/** Publishers call their own headlines "promos", so one has to sell or be a banner. */
+function promotionClaim(names, { chars, sample }, outer) {
+  const isPromotion =
+    PROMOTION.test(names) &&
+    (outer !== "page" || OVERLAY.test(names) || SELLS.test(sample));
+  if (!isPromotion && !EXTRAS.test(names)) return null;
+  return chars <= TEASER_MAX_CHARS ? "promotion" : "side";
+}
+
+const isMargin = (names, { links }) =>
+  MARGIN.test(names) ||
+  TOP_BAR.test(names) ||
+  (FOOTER.test(names) && links >= MENU_MIN_LINKS);
+
+const isLinkList = ({ links, chars, allChars }) =>
+  links >= MENU_MIN_LINKS && chars < allChars / 3;
 
 /**
  * The region that an element says it is, given what it `holds` and the region
@@ -95,16 +119,19 @@ export function claimOf(element, holds, outer) {
   const insert = names && insertClaim(names, element, holds, outer);
   if (insert) return insert;
   if (landmark === "menu") return landmark;
-  if (outer === "main") return null;
+  if (outer === "main")
+    return names && NAVIGATION.test(names) && isLinkList(holds) ? "menu" : null;
   if (name === "article" && outer === "page") return "main";
-  if (names && PROMOTION.test(names)) return "promotion";
-  if (names && NOTICE.test(names)) return "page";
-  if (landmark === "margin" || MARGIN.test(names)) {
+  if (!names && !landmark) return null;
+  const promotion = promotionClaim(names, holds, outer);
+  if (promotion) return promotion;
+  if (NOTICE.test(names)) return "page";
+  if (landmark === "margin" || isMargin(names, holds)) {
     return /^(?:section|li|blockquote|figure|tr)$/.test(parent.name)
       ? null
       : "margin";
   }
-  return (
-    landmark ?? (names && outer === "page" && MENU.test(names) ? "side" : null)
-  );
+  const isSide =
+    outer === "page" && (NAVIGATION.test(names) || SIDE.test(names));
+  return landmark ?? (isSide ? "side" : null);
 }

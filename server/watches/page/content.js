@@ -1,35 +1,36 @@
 import { storedLine } from "./lines.js";
-import { finderOf } from "./patterns.js";
+import { isContent } from "./regions.js";
+import { AVAILABILITY, SELLS, WARNS } from "./wording.js";
 
 const CAPTION_MAX_CHARS = 60;
 const CELL_MAX_CHARS = 200;
 
-const SELLS =
-  finderOf(`\\d\\d? ?% (?:off|de r[ée]\\S+|rabatt|de descuento|di sconto), save (?:up to )?.?\\d+, sale, deals?,
-  free (?:shipping|delivery|trial), (?:shop|buy|order) now, (?:use|promo|with) code, coupon, black friday,
-  newsletter, subscribe, soldes, promos?, livraison (?:gratuite|offerte), offres?, gutschein, angebote?,
-  kostenloser versand, rebajas, ofertas?, envío gratis, saldi, korting, promocja, скидк\\S+`);
-const WARNS =
-  finderOf(`clos(?:ed|ure|ing), (?:re)?open(?:s|ed)?, cancell?ed, postponed, delay(?:s|ed)?, outage,
-  recall, warning, suspended, strike, fermée?, ouvert, annulée?, grève, geschlossen, geöffnet,
-  abgesagt, störung, cerrado, abierto, cancelado, chiuso, gesloten`);
-const STOCK = finderOf(
-  "sold out, (?:in|out of) stock, add to (?:cart|basket|bag)",
-);
 const MASTHEAD_DATE =
   /^\p{L}{3,12},? (?:\d\d?\.? \p{L}{3,12}|\p{L}{3,12} \d\d?),? \d{4}$|^\d\d?:\d\d:\d\d$/u;
+// As in "Compare 4.054.475 products": thousands of something that is not money.
+const BOAST =
+  /(?<![\d.,]|\p{Sc} ?)[1-9]\d{0,2}(?:[.,]\d{3}){1,3}\+? (?!euro|dollar|pound|kron)\p{Ll}{4}/u;
+
+function marginZoneOf({ text, element }, isFooter) {
+  const isFurniture =
+    element.name === "button" || MASTHEAD_DATE.test(text) || BOAST.test(text);
+  // A sentence at the top may be a notice. At the foot it is the site's blurb.
+  const mayInform =
+    /[\d:]/.test(text) || (!isFooter && text.length > CAPTION_MAX_CHARS);
+  return mayInform && !isFurniture ? null : "margin";
+}
 
 /** Around the content, links and captions are set aside, but facts and notices are not. */
-function zoneOf({ text, links }, region) {
-  if (region === "main" || region === "page") return null;
+function zoneOf(block, region, isFooter) {
+  const { text, links } = block;
+  if (isContent(region)) return null;
   if (region !== "side" && region !== "margin") return region;
-  if (STOCK.test(text)) return null;
-  if (SELLS.test(text)) return "promotion";
-  if (WARNS.test(text) && (!links || text.split(" ", 4).length > 3))
+  if (AVAILABILITY.test(text)) return null;
+  if (WARNS.test(text) && (!links || text.split(" ", 3).length > 2))
     return null;
+  if (SELLS.test(text)) return "promotion";
   if (links) return "menu";
-  if (region === "side" || text.length > CAPTION_MAX_CHARS) return null;
-  return !/[\d:]/.test(text) || MASTHEAD_DATE.test(text) ? "margin" : null;
+  return region === "side" ? null : marginZoneOf(block, isFooter);
 }
 
 const shareRow = (left, right) =>
@@ -48,8 +49,10 @@ export function markedLines(page) {
   const lines = [];
   let previous = null;
   let hasContent = false;
-  for (const block of page.blocks) {
-    const zone = zoneOf(block, page.regions.get(block.element));
+  const regions = page.blocks.map(({ element }) => page.regions.get(element));
+  const contentEnd = regions.findLastIndex(isContent);
+  for (const [index, block] of page.blocks.entries()) {
+    const zone = zoneOf(block, regions[index], index > contentEnd);
     if (!zone && previous && shareRow(previous, block)) {
       lines.push(`${lines.pop()} | ${block.text}`);
     } else {

@@ -44,7 +44,9 @@ const tail = (text) =>
     ? `…${text.slice(-CONTEXT_CHARS).replace(/^\S* /, " ")}`
     : text;
 
-function* partsOf({ removed, added, above }) {
+function* partsOf({ removed, added, above: previous, gap }) {
+  // A line that changed too is already shown, and no longer reads as it did.
+  const above = previous === gap.under && previous;
   const [before, after] = [removed, added].map((lines) =>
     splitWords(textOf(lines)),
   );

@@ -22,7 +22,7 @@ test("scripts, styles, comments and hidden elements are not text", () => {
   const { page } =
     read(`<title>Shop</title><style>p{}</style><script>no</script><!-- no -->
     <p>Add <b>to</b>&nbsp;ca&shy;rt<span hidden>no</span></p><p style="display: none">no</p>
-    <template>no</template><input type="submit" value="Buy"><pre>one\ntwo</pre>`);
+    <p style="position:absolute;left:-9999px">no</p><template>no</template><input type="submit" value="Buy"><pre>one\ntwo</pre>`);
   assert.equal(page.text, "Add to cart\nBuy\none\ntwo");
 });
 
@@ -55,6 +55,7 @@ for (const [html, reason] of [
   ["<h1>Zugriff verweigert</h1>", /access block/],
   ["<title>shop.example | 502: Bad gateway</title><p>Host", /error page/],
   [`${MENU}<main><h1>Page not found</h1></main>`, /error page/],
+  ["<h2>Något gick fel.</h2>", /error page/],
   ["<h1>We’ll be back soon!</h1>", /maintenance/],
   [
     "<h1>Shop</h1><p>This site is down for scheduled maintenance.</p>",
@@ -83,6 +84,7 @@ for (const html of [
   "<a>Sign in</a><h1>Lamp</h1><p>Currently unavailable</p>",
   '<h1>Sold out</h1><div id="app"></div>',
   "<p>404</p><p>seats left</p>",
+  "<p>No appointments are free. Please try again later.</p>",
   "500",
   "OK",
 ]) {
@@ -124,6 +126,6 @@ test("pages with one fingerprint have one text", () => {
       if (fingerprintOf(first) !== fingerprintOf(second)) return;
       assert.equal(readPage(first).page?.text, readPage(second).page?.text);
     }),
-    { seed: 1, numRuns: Number(process.env.RUNS ?? 5000) },
+    { seed: 1, numRuns: 5000 },
   );
 });

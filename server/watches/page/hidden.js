@@ -7,7 +7,7 @@ const ALWAYS_SHOWN = new Set(["html", "body", "main"]);
 const STREAMED_BY_REACT = /^S:[\da-f]+$/;
 
 const HIDING_STYLE =
-  /(?:^|[;\s])(?:display\s*:\s*none|visibility\s*:\s*hidden)/i;
+  /(?:^|[;\s])(?:display\s*:\s*none|visibility\s*:\s*hidden|(?:left|top)\s*:\s*-(?:999+|10000+)(?:px|em))/i;
 const HIDING_CLASS = /(?:^|\s)(?:(?:is-|u-)?hidden|(?:ng-)?hide|d-none)(?!\S)/;
 const SHOWN_ON_WIDE_SCREENS =
   /(?:sm|md|lg|xl)[:-](?:block|flex|grid|inline|table|contents)/;

@@ -1,14 +1,23 @@
+import { nextElementSibling, prevElementSibling } from "domutils";
 import { claimOf } from "./claims.js";
 
 const BULK_MIN_CHARS = 600;
 const BUTTON_MAX_CHARS = 40;
+const SAMPLE_CHARS = 300;
 const CONSENTS =
   /^(?:i |j.|tout |alle )?(?:acc?ept|accett|aceit|agree|allow all|got it|ok\b|understand|akzept|zustimm|einverstanden|akkoord|akcept|s[oú]u?hlas)/i;
 const SEALED = new Set(["cookies", "promotion", "menu"]);
 const FLAGS = ["title", "consentButton", "cookies"];
 
+export const isContent = (region) => region === "main" || region === "page";
+
 const isMain = ({ name, attribs }) =>
   name === "main" || attribs?.role === "main";
+
+function addSample(holds, text) {
+  if (holds.sample.length < SAMPLE_CHARS)
+    holds.sample += `${text.slice(0, SAMPLE_CHARS)}\n`;
+}
 
 /** What each element over a block holds, outer elements first. `chars` leaves links out. */
 function survey(blocks) {
@@ -23,6 +32,8 @@ function survey(blocks) {
         chars: 0,
         allChars: 0,
         mainChars: 0,
+        links: 0,
+        sample: "",
         title: false,
         consentButton: false,
         cookies: false,
@@ -36,6 +47,8 @@ function survey(blocks) {
   for (const { element, text, links } of blocks) {
     const holds = holdingOf(element);
     holds.allChars += text.length;
+    holds.links += links?.length ?? 0;
+    addSample(holds, text);
     holds.consentButton ||=
       text.length <= BUTTON_MAX_CHARS && CONSENTS.test(text);
     if (holds.main) holds.main.mainChars += text.length;
@@ -50,6 +63,8 @@ function survey(blocks) {
     outer.chars += holds.chars;
     outer.allChars += holds.allChars;
     outer.mainChars += holds.mainChars;
+    outer.links += holds.links;
+    addSample(outer, holds.sample);
     for (const flag of FLAGS) outer[flag] ||= holds[flag];
   }
   return all;
@@ -66,6 +81,14 @@ function isBulk({ chars, allChars, main }, whole, claim) {
   );
 }
 
+/** On a page of classifieds or testimonials, the inserts are the content. */
+const isOneOfMany = ({ element, outer }, whole) =>
+  isBulk(outer, whole) &&
+  [prevElementSibling(element), nextElementSibling(element)].some(
+    (sibling) =>
+      sibling?.attribs.class && sibling.attribs.class === element.attribs.class,
+  );
+
 function regionOf(holds, outer, whole) {
   const { element } = holds;
   if (!element.attribs || /^(?:html|body)$/.test(element.name)) return "page";
@@ -78,6 +101,7 @@ function regionOf(holds, outer, whole) {
   if (claim === "dialog") return "cookies";
   if (claim === outer || claim === "main") return claim;
   if (isBulk(holds, whole, claim)) return outer;
+  if (claim === "promotion" && isOneOfMany(holds, whole)) return outer;
   if (!holds.title) return claim;
   return claim === "margin" ? "side" : outer;
 }

@@ -21,9 +21,22 @@ const OUTSIDE = {
   "a dialog that only its words give away": `${MAIN}<div role="dialog"><p>We and {812|815} partners use cookies.</p><button>Accept all</button></div>`,
   "a menu that lost its markup": `<{nav|div}><a>Maps</a></{nav|div}>${CONTENT}`,
   "today's date in the masthead": `<header><p>{Monday, 2|Tuesday, 3} March 2026</p></header>${MAIN}`,
+  "a button in the header": `<header><button>{Open menu|⌘K}</button></header>${MAIN}`,
+  "a boast in the header": `<div id="breadcrumbs">{52,943|52,588} homes online</div>${CONTENT}`,
+  "a product launch above <main>": `<div>{|Meet Studio, our new editor. Try it now.}</div>${MAIN}`,
+  "the blurb in the footer": `${MAIN}<footer><p>We have helped readers of all ages to {find|discover} their next favourite book.</p></footer>`,
+  "a footer known by its class and links": `${CONTENT}<div class="home_footer"><p>{Learn|Explore}</p><a>Jobs</a><a>Help</a><a>Press</a></div>`,
+  "navigation inside <main>": `<main><div id="navigation"><a>Maps</a><a>Film</a><a>{Art|Music}</a></div>${CONTENT}</main>`,
+  "a rotating testimonial": `<main>${CONTENT}<div class="testimonial">{Great|Superb} staff</div></main>`,
 };
 
 const INSIDE = {
+  "a closure that mentions a sale": `<header>{|<p>Closed on Black Friday</p>}</header>${MAIN}`,
+  "tickets in a sidebar": `${MAIN}<aside><p>Tickets {soon|now} on sale</p></aside>`,
+  "a sum in the header": `<header><p>Raised: {12,500|13,100} euros</p></header>${MAIN}`,
+  "a headline that its publisher calls a promo": `${CONTENT}<div class="promo"><a>{New wing planned|Roof repaired}</a></div>`,
+  "figures in a box named like an advert": `${CONTENT}<div class="city-ads">${"<p>Counts are updated daily at two.</p>".repeat(8)}<p>Cases: {26|37}</div>`,
+  "a page of classifieds": `<main>${'<div class="ad">A bicycle in good order, hardly used</div>'.repeat(20)}<div class="ad">{Desk|Lamp}</div></main>`,
   "a notice in the header": `<header><a>Home</a>{|<p>Closed for snow</p>}</header>${MAIN}`,
   "opening hours in the footer": `${MAIN}<footer><p>Mon–Fri 9–{17|18}</p></footer>`,
   "a fact in a sidebar": `${MAIN}<aside><p>Room {Oak|Elm}</p></aside>`,

@@ -5,7 +5,7 @@ const BLOCK_TAGS = new Set(
   `address article aside blockquote body br button caption center dd details
   dialog dir div dl dt fieldset figcaption figure footer form h1 h2 h3 h4 h5 h6
   header hgroup hr legend li main menu nav ol optgroup option p pre search
-  section select summary table tbody td textarea tfoot th thead tr ul`.split(
+  section select summary table tbody td text textarea tfoot th thead tr ul`.split(
     /\s+/,
   ),
 );
@@ -16,6 +16,9 @@ const INVISIBLE_CHARACTERS =
 const UNTIDY_SPACE = /\s{2,}|[^\S ]/g;
 const NOT_SPACE = /\S/;
 const NOT_SEPARATOR = /[^\s|·•,/›»>-]/;
+// Two figures in neighbouring tags, such as a date and a count, are not one.
+const FIGURE_END = /^[\d/:-]\d\d$/;
+const FIGURE_START = /^\d(?:[.,]\d|\d\d|\d?[kKM]|\d? \p{Ll}{4})/u;
 
 function tidy(text) {
   return text
@@ -39,6 +42,7 @@ function linkTexts(links, whole) {
 export function textBlocks(root, joint = "") {
   const blocks = [];
   let pending = "";
+  let lastPiece = "";
   let links = [];
   let hasOwnWords = false;
 
@@ -62,7 +66,10 @@ export function textBlocks(root, joint = "") {
         write(line, holder, inLink);
       }
     } else if (pending || NOT_SPACE.test(data)) {
+      if (FIGURE_START.test(data) && FIGURE_END.test(lastPiece.slice(-3)))
+        pending += " ";
       pending += data + joint;
+      lastPiece = data;
       if (inLink) links.push((links.pop() ?? "") + data);
       else hasOwnWords ||= NOT_SEPARATOR.test(data);
     }

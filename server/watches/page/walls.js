@@ -1,6 +1,7 @@
 import { existsOne } from "domutils";
 import { cutText, oneLine } from "../../policy/text.js";
 import { finderOf } from "./patterns.js";
+import { isContent } from "./regions.js";
 import { BOT_CHECK, WALL_SIGNS } from "./wallSigns.js";
 
 const NOTICE_MAX_CHARS = 1200;
@@ -20,16 +21,16 @@ const ABOUT_THE_SITE = /site|\bpage|seite|sitio|página|try again/i;
 const STATUS_PAGE = /(?<!http )\bstatus\b/i;
 const APP_ROOT = /^(?:root|app|_+(?:next|nuxt|gatsby)|app-root)$/;
 
-const lengthOf = (blocks) =>
+export const lengthOf = (blocks) =>
   blocks.reduce((sum, { text }) => sum + text.length, 0);
 
 export const quoteNotice = (text) =>
   `It reads “${oneLine(cutText(text, QUOTED_CHARS))}”.`;
 
 /** A notice may come inside the site's usual menus and footer. */
-function ownBlocks(page) {
+export function ownBlocks(page) {
   return page.blocks.filter(({ element }) =>
-    ["main", "page"].includes(page.regions.get(element)),
+    isContent(page.regions.get(element)),
   );
 }
 
@@ -39,10 +40,11 @@ function ownBlocks(page) {
  */
 export function findWall(page) {
   const own = ownBlocks(page);
-  if (lengthOf(own) > NOTICE_MAX_CHARS) return null;
+  if (lengthOf(own) > 2 * NOTICE_MAX_CHARS) return null;
   const blocks = own.filter(
     ({ links, element }) => !links && element.name !== "button",
   );
+  if (lengthOf(blocks) > NOTICE_MAX_CHARS) return null;
   const heading = blocks.find(({ element }) => /^h[1-3]$/.test(element.name));
   const lines = blocks.map((block) => block.text);
   const opening =

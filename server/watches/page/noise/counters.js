@@ -29,6 +29,9 @@ const ALLOWANCE =
   finderOf(`up to, per, an? (?:day|month|year), monthly, daily, month, mo,
   max(?:imum)?, minimum, limit(?:ed|s)?, includ(?:es?|ed|ing), allow(?:s|ed)?, at least,
   only, first, requires?, must, may(?! \\d), free, jusqu.à, par mois, bis zu, pro, hasta`);
+// Sites count their visitors in hundreds. A few are people at a place.
+const FEW_VISITORS =
+  /(?<![\d.,] ?)\d\d? (?:visit|besucher)|(?:visit|besucher)\w*[ :|(]{1,4}\d\d?(?![., ]?\d|[km])/i;
 const ROUND = /(?:00|0k|^\dm)$/i;
 const SENTENCE = /(?:\p{L}{2} \p{L}.*){2}[.!]$/u;
 const FEEDBACK =
@@ -39,6 +42,7 @@ const FEEDBACK =
 const isTally = ({ span, line }) =>
   line.length <= LABEL_LINE_MAX_CHARS &&
   !ROUND.test(span) &&
+  !FEW_VISITORS.test(line) &&
   !ALLOWANCE.test(line) &&
   !SENTENCE.test(line);
 

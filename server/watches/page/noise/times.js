@@ -5,6 +5,9 @@ const RECENTLY =
   wordsOf(`just now, moments ago, today, yesterday, last (?:week|month|year),
   à l.instant, aujourd.hui, hier, gerade eben, heute, gestern, hoy, ayer, oggi, ieri,
   hoje, ontem, vandaag, gisteren, dzisiaj, wczoraj, только что, сегодня, вчера, 刚刚, 昨天`);
+const BYLINE_MAX_CHARS = 140;
+// In a paragraph, someone wrote "today", and it does not change by itself.
+const DAY_IN_PROSE = new RegExp(`^${RECENTLY}$`);
 const SETS_A_LIMIT = /(?:than|least|most|to|als|mindestens|en az) $/i;
 
 // These labels say when the page was made, so a date alone is noise too.
@@ -38,7 +41,9 @@ export const TIME_RULES = [
     reason: "Relative time",
     needsNoDigit: true,
     pattern: `(${TIME_AGO}|${RECENTLY})`,
-    applies: ({ lead }) => !SETS_A_LIMIT.test(lead),
+    applies: ({ lead, span, line }) =>
+      !SETS_A_LIMIT.test(lead) &&
+      (line.length <= BYLINE_MAX_CHARS || !DAY_IN_PROSE.test(span)),
   },
   {
     reason: "Clock",

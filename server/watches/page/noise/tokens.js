@@ -25,7 +25,7 @@ export const isBareToken = (line, above) =>
 export const TOKEN_RULES = [
   ...[
     {
-      pattern: String.raw`${EDGE}([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})`,
+      pattern: String.raw`${EDGE}([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}(?:[:.-][\da-f]{4,40}${EDGE})?)`,
       applies: ({ lead }) => !PUBLISHED.test(lead),
     },
     {
@@ -38,6 +38,10 @@ export const TOKEN_RULES = [
     },
     { pattern: String.raw`^${MACHINE}:? ([a-z][a-z-]{1,30}\d[\w-]{0,30})$` },
   ].map((rule) => ({ ...rule, reason: "Token" })),
+  {
+    reason: "Build number",
+    pattern: String.raw`(?:©|powered by).{0,80}? (v?\d{1,4}(?:\.\d{1,5}){2,3})$`,
+  },
   {
     reason: "Render time",
     pattern: String.raw`${wordsOf(`(?:generated|rendered|page (?:loaded|created|served|processed)|executed) in,

@@ -33,7 +33,7 @@ const MARGIN =
   /(?:^|, )(?:(?:site|global|main|app) )?(?:header(?:$|,| (?:wrap|container|top|inner))|(?:page )?footer|masthead|top ?bar)/;
 // Most elements are named for none of these, and one test spares them the rest.
 const WORTH_READING =
-  /cook|consent|gdpr|rgpd|cmp|trust|didomi|usercen|tarteau|osano|iubenda|cky|cc-|axeptio|banner|dialog|modal|pop|overlay|(?<![a-z])ad|sponsor|outbrain|taboola|relat|recomm|similar|recent|also|most|sell|promo|newsl|trend|alert|notice|warn|emerg|status|nav|menu|bread|bar|head|footer/i;
+  /cook|consent|gdpr|rgpd|cmp|trust|didomi|usercen|tarteau|osano|iubenda|cky|cc-|axeptio|banner|dialog|modal|pop|overlay|(?<![a-z])ad|sponsor|outbrain|taboola|relat|recomm|similar|recent|also|most|sell|testim|promo|newsl|trend|alert|notice|warn|emerg|status|nav|menu|bread|bar|head|footer/i;
 
 const LANDMARKS = new Map(
   Object.entries({

@@ -1,4 +1,3 @@
-import { createEvents } from "../../platform/events.js";
 import { createSocketRelay } from "./socketRelay.js";
 
 /**
@@ -7,7 +6,8 @@ import { createSocketRelay } from "./socketRelay.js";
  * `calls`, and answers as told. Open apps still get the alerts that it "sent".
  */
 export function createRecordingPush() {
-  const relay = createSocketRelay(createEvents());
+  // Devices are woken directly, so the relay has no events to listen for.
+  const relay = createSocketRelay({ subscribe: () => () => {} });
   const calls = [];
   let outcome = "sent";
   let announce;

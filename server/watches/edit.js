@@ -5,7 +5,12 @@ import { aimOf } from "./aim.js";
 import { sentenceColumns } from "./drafts.js";
 import { headerColumns } from "./header.js";
 import { awaitingBaseline, requireResolved } from "./lifecycle.js";
-import { readPreview, restateCondition } from "./preview.js";
+import {
+  obstacleIn,
+  readPreview,
+  restateCondition,
+  withCandidatesOf,
+} from "./preview.js";
 import { changeWatch, findWatch } from "./rows.js";
 import { nextCheckAfter } from "./schedule/slots.js";
 
@@ -67,6 +72,19 @@ async function startOver(trx, watch, edited, now) {
   };
 }
 
+function carryOn(watch, edited, now) {
+  const mayBeMended =
+    watch.lastError && edited.headerValueEnc !== watch.headerValueEnc;
+  return {
+    // A part that is away for now does not undo what the sentence means.
+    ...(obstacleIn(edited) && withCandidatesOf(edited, watch)),
+    ...(edited.intervalMin !== watch.intervalMin && {
+      nextCheckAt: nextCheckAfter(edited, now),
+    }),
+    ...(mayBeMended && { nextCheckAt: now }),
+  };
+}
+
 async function previewEdit(services, watch, { everyChange, ...reading }) {
   const edited = { ...watch, everyChange: everyChange ?? watch.everyChange };
   if (Object.keys(reading).length > 0)
@@ -89,12 +107,11 @@ export async function editWatch(services, userId, id, wanted) {
     if (watch.state === "draft") return columns;
     const now = services.clock.now();
     const edited = { ...watch, ...columns };
-    if (!isSameAim(watch, edited)) {
+    const picksLostPart = wanted.selector && watch.lastError;
+    if (!isSameAim(watch, edited) || picksLostPart) {
       requireResolved(edited, wanted.selector ? "selector" : "sentence");
       return { ...columns, ...(await startOver(trx, watch, edited, now)) };
     }
-    return edited.intervalMin === watch.intervalMin
-      ? columns
-      : { ...columns, nextCheckAt: nextCheckAfter(edited, now) };
+    return { ...columns, ...carryOn(watch, edited, now) };
   });
 }

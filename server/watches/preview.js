@@ -75,6 +75,12 @@ export async function restateCondition({ reader }, watch) {
   return { preview: JSON.stringify(stored) };
 }
 
+/** The preview column as it was, with the candidates of a later read. */
+export function withCandidatesOf(later, { preview }) {
+  const { candidates } = JSON.parse(later.preview);
+  return { preview: JSON.stringify({ ...JSON.parse(preview), candidates }) };
+}
+
 export function presentPreview(watch) {
   const { intervalMin, lastValue, lastChangedAt } = watch;
   const stored = JSON.parse(watch.preview);
@@ -88,13 +94,16 @@ export function presentPreview(watch) {
     ),
     value: lastValue === null ? stored.value : line(lastValue),
   };
+  const isDraft = watch.state === "draft";
+  // A failed read's warning is about confirming.
+  const warns = isDraft || !stored.value.missing;
   return {
     preview: Object.entries(lines).map(([name, rest]) => ({ name, ...rest })),
     // These two describe the page as it was before it changed.
     excerpt: lastChangedAt ? null : stored.excerpt,
-    warnings: lastChangedAt ? [] : stored.warnings,
+    warnings: warns && !lastChangedAt ? stored.warnings : [],
     candidates: stored.candidates,
-    confirmable: watch.state === "draft" && stored.confirmable,
+    confirmable: isDraft && stored.confirmable,
   };
 }
 

@@ -80,9 +80,14 @@ export default function CheckEntry({ watch, check, startsOpen = false }) {
           "aria-expanded": open,
         })}
       >
-        {unfolds && (
-          <Icon name={open ? "chevron-up" : "chevron-down"} tone="secondary" />
-        )}
+        <View style={styles.chevron}>
+          {unfolds && (
+            <Icon
+              name={open ? "chevron-up" : "chevron-down"}
+              tone="secondary"
+            />
+          )}
+        </View>
       </Row>
       {unfolds && open && <Findings watch={watch} check={check} />}
     </View>
@@ -90,6 +95,8 @@ export default function CheckEntry({ watch, check, startsOpen = false }) {
 }
 
 const styles = StyleSheet.create({
+  // Also where there is none, so that the times line up.
+  chevron: { width: 22 },
   findings: {
     gap: SPACE.gap,
     paddingHorizontal: SPACE.page,

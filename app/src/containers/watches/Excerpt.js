@@ -8,10 +8,11 @@ import Mark from "./Mark";
 
 const literally = (text) => text.replace(/[\\^$.*+?()[\]{}|]/g, "\\$&");
 
-/** What a read found, with the words that the watch looks for marked. */
-export default function Excerpt({ watch: { excerpt, text } }) {
+/** What a read found besides the value, with the awaited words marked. */
+export default function Excerpt({ watch: { excerpt, text, preview } }) {
   const { t } = useTranslation();
   const styles = useThemed(stylesFor);
+  if (!excerpt || excerpt === preview.at(-1).text) return null;
   const pieces = text
     ? excerpt.split(new RegExp(`(${literally(text)})`, "i"))
     : [excerpt];

@@ -38,6 +38,7 @@ export default function SentenceFields({ form, savedHeaderName }) {
             ? t("watches.sentence.hint")
             : t("watches.sentence.count", { length, max: SENTENCE_MAX_CHARS })
         }
+        placeholder={t("watches.sentence.placeholder")}
         multiline
         blurOnSubmit
         testID="watch-sentence"

@@ -5,8 +5,8 @@ import Text from "~/components/Text";
 
 import { KIND_ICONS } from "./looks";
 
-/** A watch's kind and sentence, with `children` at the right. */
-export default function WatchHeading({ watch, numberOfLines, children }) {
+/** A watch's kind and sentence. */
+export default function WatchHeading({ watch, numberOfLines }) {
   return (
     <View style={styles.heading}>
       <IconTile name={KIND_ICONS[watch.kind] ?? "help"} />
@@ -17,12 +17,11 @@ export default function WatchHeading({ watch, numberOfLines, children }) {
       >
         {watch.sentence}
       </Text>
-      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   heading: { flexDirection: "row", alignItems: "flex-start", gap: 12 },
-  sentence: { flex: 1, alignSelf: "center" },
+  sentence: { flex: 1, minWidth: 0, alignSelf: "center" },
 });

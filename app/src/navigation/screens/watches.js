@@ -1,5 +1,6 @@
 import NewWatch from "~/scenes/NewWatch";
 import Watch from "~/scenes/Watch";
+import EditButton from "~/scenes/Watch/EditButton";
 import WatchEdit from "~/scenes/WatchEdit";
 import WatchHistory from "~/scenes/WatchHistory";
 
@@ -15,6 +16,7 @@ export default [
     path: "watches/:id",
     title: "watches.title",
     component: Watch,
+    options: { headerRight: () => <EditButton /> },
   },
   {
     name: "WatchEdit",

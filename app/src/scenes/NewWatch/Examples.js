@@ -53,7 +53,7 @@ export default function Examples({ form }) {
             key={name}
             icon={icon}
             label={label}
-            description={`${opening} …`}
+            description={`${opening}…`}
             disabled={form.busy}
             onPress={() => start(opening)}
             testID={`watch-example-${name}`}

@@ -35,7 +35,7 @@ export default function Preview({ query, outdated, reading, onDiscard }) {
         testID="watch-interval"
       />
     ),
-    value: draft.excerpt && <Excerpt watch={draft} />,
+    value: <Excerpt watch={draft} />,
   };
 
   return (

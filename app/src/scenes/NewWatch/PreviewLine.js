@@ -7,7 +7,7 @@ import { SPACE, useThemed } from "~/theme";
 
 const NUMBER_SIZE = 28;
 
-/** One numbered line of a preview, with `children` under its text. */
+/** One numbered line of a preview, with `children` under it. */
 export default function PreviewLine({ number, line, children }) {
   const { t } = useTranslation();
   const styles = useThemed(stylesFor);
@@ -16,40 +16,43 @@ export default function PreviewLine({ number, line, children }) {
 
   return (
     <View style={styles.line} testID={`watch-line-${name}`}>
-      <View style={[styles.number, missing && styles.missing]}>
-        <Text
-          variant="secondary"
-          weight="bold"
-          tone={missing ? "warning" : "primary"}
-        >
-          {number}
-        </Text>
-      </View>
-      <View style={styles.texts}>
-        <View style={styles.top}>
-          <Text variant="secondary">{t(`watches.line.${name}`)}</Text>
-          {missing && <Pill tone="warning" label={t("watches.line.missing")} />}
+      <View style={styles.numbered}>
+        <View style={[styles.number, missing && styles.missing]}>
+          <Text
+            variant="secondary"
+            weight="bold"
+            tone={missing ? "warning" : "primary"}
+          >
+            {number}
+          </Text>
         </View>
-        <Text weight={missing ? "regular" : "semibold"} selectable>
-          {text}
-        </Text>
-        {notes.length > 0 && (
-          <Text variant="secondary">{notes.join("\n")}</Text>
-        )}
-        {children ? <View style={styles.extra}>{children}</View> : null}
+        <View style={styles.texts}>
+          <View style={styles.top}>
+            <Text variant="secondary">{t(`watches.line.${name}`)}</Text>
+            {missing && (
+              <Pill tone="warning" label={t("watches.line.missing")} />
+            )}
+          </View>
+          <Text weight={missing ? "regular" : "semibold"} selectable>
+            {text}
+          </Text>
+          {notes.length > 0 && (
+            <Text variant="secondary">{notes.join("\n")}</Text>
+          )}
+        </View>
       </View>
+      {children}
     </View>
   );
 }
 
 const stylesFor = ({ tints }) => ({
   line: {
-    flexDirection: "row",
-    alignItems: "flex-start",
-    gap: 12,
+    gap: SPACE.gap,
     paddingHorizontal: SPACE.page,
     paddingVertical: SPACE.gap,
   },
+  numbered: { flexDirection: "row", alignItems: "flex-start", gap: 12 },
   number: {
     minWidth: NUMBER_SIZE,
     minHeight: NUMBER_SIZE,
@@ -61,5 +64,4 @@ const stylesFor = ({ tints }) => ({
   missing: { backgroundColor: tints.warning },
   texts: { flex: 1 },
   top: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACE.gap },
-  extra: { marginVertical: SPACE.tight },
 });

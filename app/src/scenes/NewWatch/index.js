@@ -52,7 +52,7 @@ export default function NewWatch({ route, navigation }) {
       {draft?.agentName ? (
         <Notice
           icon="robot-outline"
-          title={t("watches.new.fromAgent", { agentName: draft.agentName })}
+          title={t("watches.fromAgent", { agentName: draft.agentName })}
           message={t("watches.new.fromAgentMeaning")}
           testID="watch-agent"
         />

@@ -14,6 +14,10 @@ import useAction from "~/hooks/useAction";
 export default function AimSection({ watch, save }) {
   const { t } = useTranslation();
   const change = useAction(save);
+  const readAgain = useAction(() => save({ sentence: watch.sentence }), {
+    done: t("watches.part.refreshed"),
+  });
+  const mayHaveLostPart = watch.lastError && (watch.selector ?? watch.jsonPath);
   const textOf = (wanted) =>
     watch.preview.find(({ name }) => name === wanted).text;
 
@@ -42,6 +46,16 @@ export default function AimSection({ watch, save }) {
             onChange={change.run}
           />
         )}
+        {mayHaveLostPart ? (
+          <Row
+            icon="refresh"
+            label={t("watches.part.refresh")}
+            description={t("watches.part.refreshMeaning")}
+            disabled={readAgain.disabled}
+            onPress={readAgain.run}
+            testID="watch-parts-refresh"
+          />
+        ) : null}
         {watch.headerName ? (
           <Row
             icon="lock-outline"
@@ -50,7 +64,7 @@ export default function AimSection({ watch, save }) {
           />
         ) : null}
       </RowGroup>
-      {watch.excerpt ? <Excerpt watch={watch} /> : null}
+      <Excerpt watch={watch} />
       <Warnings warnings={watch.warnings} />
     </Section>
   );

@@ -79,7 +79,7 @@ export default function Chart({ series }) {
         data={data}
         xKey="at"
         yKeys={["value"]}
-        domain={{ y: range }}
+        domain={{ x: [from, to], y: range }}
         domainPadding={{ left: 6, right: 6 }}
         padding={{ top: 6 }}
         xAxis={{

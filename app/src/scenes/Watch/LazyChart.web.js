@@ -1,9 +1,11 @@
 import { lazy } from "react";
 
+import useCanEdit from "~/hooks/useCanEdit";
+
 import Undrawn from "./Undrawn";
 
 // Skia is 8 MB of WebAssembly here, and must be running before it is imported.
-export default lazy(async () => {
+const Chart = lazy(async () => {
   const webGl = document.createElement("canvas").getContext("webgl2");
   if (!webGl) return { default: Undrawn };
   const { LoadSkiaWeb } =
@@ -11,3 +13,9 @@ export default lazy(async () => {
   await LoadSkiaWeb({ locateFile: (file) => `/app/${file}` });
   return import("./Chart");
 });
+
+export default function LazyChart(props) {
+  // A failed download is never tried again, so it waits for the server.
+  const online = useCanEdit();
+  return online || globalThis.CanvasKit ? <Chart {...props} /> : <Undrawn />;
+}

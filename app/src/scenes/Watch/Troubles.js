@@ -19,7 +19,7 @@ export default function Troubles({ watch }) {
 
   return (
     <>
-      {lastError ? (
+      {count > 0 && (
         <Notice
           icon="alert-circle-outline"
           tone="error"
@@ -27,7 +27,7 @@ export default function Troubles({ watch }) {
           message={lastError}
           testID="watch-error"
         />
-      ) : null}
+      )}
       {watch.pausedByPlan && (
         <Notice
           {...planNotice}

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import Card from "~/components/Card";
 import Pill from "~/components/Pill";
@@ -26,11 +27,16 @@ export default function WatchCard({ watch }) {
     >
       <WatchHeading watch={watch} numberOfLines={4} />
       {isDraft && (
-        <Text variant="secondary">
-          {agentName
-            ? t("watches.list.agentDraft", { agentName })
-            : t("watches.list.ownDraft")}
-        </Text>
+        <View>
+          {agentName ? (
+            <Text variant="secondary" weight="semibold" tone="primary">
+              {t("watches.fromAgent", { agentName })}
+            </Text>
+          ) : null}
+          <Text variant="secondary">
+            {t(`watches.list.${watch.confirmable ? "ready" : "incomplete"}`)}
+          </Text>
+        </View>
       )}
       <LastValue watch={watch} numberOfLines={2} />
       {lastError ? (

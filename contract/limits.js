@@ -37,6 +37,9 @@ export const DESTINATIONS_MAX = 50;
 export const RETRY_DELAYS_MS = [MINUTE_MS, 5 * MINUTE_MS, 30 * MINUTE_MS];
 export const DELIVERY_WAIT_MAX_MS = 7 * DAY_MS;
 
+/** "Be quiet now" lasts at most this long, so it cannot be forgotten for good. */
+export const QUIET_NOW_MAX_MS = 7 * DAY_MS;
+
 export const TRIAL_NOTIFICATIONS = 10;
 export const CAPPED_WATCHES = 3;
 

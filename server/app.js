@@ -12,6 +12,7 @@ import { accountRoutes } from "./accounts/routes.js";
 import { ownerOfToken } from "./accounts/signIns.js";
 import { deliveryRoutes } from "./delivery/routes.js";
 import { digestRoutes } from "./inbox/digests/routes.js";
+import { quietRoutes } from "./inbox/quiet/routes.js";
 import { inboxRoutes } from "./inbox/routes.js";
 import { intakeRoutes } from "./intake/routes.js";
 import { planRoutes } from "./plans/routes.js";
@@ -37,6 +38,7 @@ const OWNER_FEATURES = [
   sourceRoutes,
   inboxRoutes,
   digestRoutes,
+  quietRoutes,
   watchRoutes,
   workflowRoutes,
   deliveryRoutes,

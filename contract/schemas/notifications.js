@@ -68,8 +68,10 @@ export const digest = output({
   id,
   title: text,
   count: integer,
+  criticalCount: integer,
   at: time,
   reach,
+  sources: listOf(output({ name: text, count: integer })),
   notificationIds: listOf(id),
   deliveries,
 });

@@ -1,5 +1,17 @@
 import { WEEKDAYS } from "../enums.js";
-import { flag, input, integer, orNull, output, text, time } from "./common.js";
+import { QUIET_NOW_MAX_MS } from "../limits.js";
+import { MINUTE_MS } from "../time.js";
+import {
+  flag,
+  id,
+  input,
+  integer,
+  listOf,
+  orNull,
+  output,
+  text,
+  time,
+} from "./common.js";
 
 const clockTime = {
   ...text,
@@ -7,7 +19,7 @@ const clockTime = {
   description: "a time from 00:00 to 23:59",
 };
 const hours = { start: clockTime, end: clockTime };
-const otherHours = orNull(input(hours, ["start", "end"]));
+export const quietPeriod = input(hours, ["start", "end"]);
 
 export const settings = input({
   timeZone: { ...text, maxLength: 64 },
@@ -16,19 +28,38 @@ export const settings = input({
     ...hours,
     allowCritical: flag,
     // A weekday that is listed has its own hours, or none when it is null.
-    days: input(Object.fromEntries(WEEKDAYS.map((day) => [day, otherHours]))),
+    days: input(
+      Object.fromEntries(WEEKDAYS.map((day) => [day, orNull(quietPeriod)])),
+    ),
   }),
 });
 
-export const quietRequest = input(
-  { minutes: { ...integer, minimum: 1, maximum: 7 * 24 * 60 } },
-  ["minutes"],
-);
+export const quietRequest = input({
+  minutes: { ...integer, minimum: 1, maximum: QUIET_NOW_MAX_MS / MINUTE_MS },
+  until: time,
+});
 
 export const quietStatus = output({
   active: flag,
   until: orNull(time),
   next: orNull(output({ start: time, end: time })),
   morning: time,
+  utcOffsetMin: integer,
   held: integer,
+});
+
+export const loudSenders = output({
+  sources: listOf(output({ id, name: text, byRule: flag })),
+  watches: listOf(output({ id, sentence: text })),
+});
+
+export const timeZones = output({
+  items: listOf(
+    output({
+      name: text,
+      country: orNull(text),
+      keywords: text,
+      utcOffsetMin: integer,
+    }),
+  ),
 });

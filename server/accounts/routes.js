@@ -5,13 +5,14 @@ import {
   user,
 } from "@webhook-inbox/contract/schemas/accounts";
 import { noContent } from "@webhook-inbox/contract/schemas/common";
-import { settings } from "@webhook-inbox/contract/schemas/settings";
+import { settings, timeZones } from "@webhook-inbox/contract/schemas/settings";
 import { HOUR_MS } from "@webhook-inbox/contract/time";
 import { presentUser } from "../plans/entitlement.js";
 import { forgetOldCodes } from "./codes.js";
 import { sendSignInCode, signInWithCode } from "./emailSignIn.js";
 import { saveSettings, settingsOf } from "./settings.js";
 import { SIGN_IN_DOOR, forgetOldSignIns } from "./signIns.js";
+import { listTimeZones } from "./timeZones.js";
 
 export async function accountRoutes(app) {
   const { services } = app;
@@ -61,6 +62,14 @@ export async function accountRoutes(app) {
     "/settings",
     { schema: { summary: "Read the settings", response: { 200: settings } } },
     (request) => settingsOf(request.owner),
+  );
+
+  app.get(
+    "/time-zones",
+    {
+      schema: { summary: "List the time zones", response: { 200: timeZones } },
+    },
+    () => ({ items: listTimeZones(services.clock.now()) }),
   );
 
   app.put(

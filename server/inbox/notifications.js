@@ -16,11 +16,12 @@ export function listCards(
 ) {
   const cards = db("notifications").where({ userId, ...filters });
   if (digestId)
-    cards.whereIn(
-      "id",
-      db("digestCards").where({ digestId }).select("notificationId"),
-    );
-  return readPage(cards, { limit, cursor }, presentCard, "position");
+    cards
+      .join("digestCards", "notificationId", "id")
+      .where("digestCards.digestId", digestId)
+      .select("notifications.*", "place");
+  const rank = digestId ? "place" : "position";
+  return readPage(cards, { limit, cursor }, presentCard, rank);
 }
 
 /** Unread cards in `state`. Silent ones ask for no attention and don't count. */

@@ -56,6 +56,19 @@ export function quietState(settings, now) {
   };
 }
 
+/**
+ * The settings that end quiet at `now`. Only periods that have begun are given
+ * up: ending a nap that would have run into the night keeps the night.
+ */
+export function endedEarly(settings, now) {
+  let { awakeUntil } = settings;
+  for (const { start, end } of scheduledPeriods(settings, now)) {
+    if (start > now) break;
+    awakeUntil = Math.max(awakeUntil, end);
+  }
+  return { quietUntil: null, awakeUntil };
+}
+
 /** What "until morning" means: the end of tonight's quiet hours, else 07:00. */
 export function nextMorning(settings, now) {
   const { dayOf, instantsOf } = wallClock(settings.timeZone);

@@ -6,6 +6,11 @@ export function knownTimeZone(name) {
   return moment.tz.zone(name.trim())?.name ?? null;
 }
 
+/** Minutes ahead of UTC: 60 for Berlin in winter. */
+export function utcOffsetMin(timeZone, instant) {
+  return moment.tz(instant, timeZone).utcOffset();
+}
+
 /**
  * Converts between instants and one zone's wall clock. A `day` is a local
  * date, written as the UTC midnight of the same date.

@@ -1,5 +1,6 @@
 import { DAY_MS } from "@webhook-inbox/contract/time";
 import moment from "moment-timezone";
+import { cutDigest } from "../../policy/digest.js";
 
 const andMore = (count) => (count > 0 ? `\nand ${count} more` : "");
 
@@ -22,20 +23,21 @@ export function digestText(
   maxChars,
   { escape = (text) => text, withLinks = false } = {},
 ) {
-  let text = "";
-  let shown = 0;
-  for (const item of digest.items) {
-    const opensGroup = item.sourceName !== digest.items[shown - 1]?.sourceName;
+  const headed = new Set();
+  const texts = new Map();
+  let room = maxChars;
+  const shown = cutDigest(digest.items, (item) => {
     const lines = [
-      opensGroup && item.sourceName,
+      !headed.has(item.sourceName) && item.sourceName,
       itemLine(item, digest),
       withLinks && item.url && `  ${item.url}`,
     ];
-    const longer = `${text}\n${escape(lines.filter(Boolean).join("\n"))}`;
-    if (longer.length + andMore(digest.count - shown - 1).length > maxChars)
-      break;
-    text = longer;
-    shown += 1;
-  }
-  return (text + andMore(digest.count - shown)).slice(1);
+    const text = `\n${escape(lines.filter(Boolean).join("\n"))}`;
+    headed.add(item.sourceName);
+    texts.set(item, text);
+    room -= text.length;
+    return room >= andMore(digest.count - texts.size).length;
+  });
+  const listed = shown.map((item) => texts.get(item)).join("");
+  return (listed + andMore(digest.count - shown.length)).slice(1);
 }

@@ -3,6 +3,7 @@ import { BODY_MAX_CHARS } from "@webhook-inbox/contract/limits";
 import { SECOND_MS } from "@webhook-inbox/contract/time";
 import { Webhook } from "standardwebhooks";
 import { toIso } from "../../platform/clock.js";
+import { cutDigest } from "../../policy/digest.js";
 import { digestText } from "./digestText.js";
 import { postJson } from "./post.js";
 
@@ -25,13 +26,11 @@ export function webhookPayload(content) {
     more: content.count,
   });
   let room = PAYLOAD_MAX_BYTES - sizeOf({ type, data });
-  for (const item of items) {
-    const listed = { ...item, lastAt: toIso(item.lastAt) };
-    room -= sizeOf(listed) + 1;
-    if (room < 0) break;
-    data.items.push(listed);
-    data.more -= 1;
-  }
+  data.items = cutDigest(
+    items.map((item) => ({ ...item, lastAt: toIso(item.lastAt) })),
+    (item) => (room -= sizeOf(item) + 1) >= 0,
+  );
+  data.more -= data.items.length;
   return { type, data };
 }
 

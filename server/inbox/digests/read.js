@@ -4,8 +4,16 @@ import { readPage } from "../../platform/database/pages.js";
 import { orNotFound } from "../../platform/errors.js";
 import { digestTitle } from "../../policy/digest.js";
 
+// Bounds an answer. GET /notifications?digestId= pages through any number.
+const NAMED_CARDS_MAX = 5000;
+
 function presentDigest(row) {
-  return { ...row, title: digestTitle(row.count), at: toIso(row.at) };
+  return {
+    ...row,
+    title: digestTitle(row.count),
+    at: toIso(row.at),
+    sources: JSON.parse(row.sources),
+  };
 }
 
 async function withContents(db, digest) {
@@ -14,7 +22,8 @@ async function withContents(db, digest) {
     ...digest,
     notificationIds: await db("digestCards")
       .where({ digestId })
-      .orderBy("notificationId", "desc")
+      .orderBy("place", "desc")
+      .limit(NAMED_CARDS_MAX)
       .pluck("notificationId"),
     deliveries: await deliveryStatuses(db, { digestId }),
   };
@@ -32,7 +41,7 @@ export async function readDigest({ db }, userId, id) {
 
 export async function listDigests({ db }, userId, paging) {
   const page = await readPage(
-    db("digests").where({ userId }),
+    db("digests").where({ userId }).whereNull("shares"),
     paging,
     presentDigest,
   );

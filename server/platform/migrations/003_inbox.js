@@ -60,14 +60,23 @@ export async function up(db) {
     table.text("id").primary();
     belongsTo(table, "userId", "users").notNullable();
     table.integer("count").notNullable();
+    table.integer("criticalCount").notNullable();
     table.text("reach").notNullable();
     table.bigint("at").notNullable();
+    table.text("sources").notNullable();
+    // Each destination's part so far; null once the digest is finished.
+    table.text("shares");
     table.index(["userId", "id"]);
+    table.index(["userId"], "digests_open", {
+      predicate: db.whereNotNull("shares"),
+    });
   });
 
   await db.schema.createTable("digestCards", (table) => {
     belongsTo(table, "digestId", "digests").notNullable();
     belongsTo(table, "notificationId", "notifications").notNullable().index();
-    table.primary(["digestId", "notificationId"]);
+    // The digest's order, which later repeats of its cards leave as it is.
+    table.bigint("place").notNullable();
+    table.primary(["digestId", "place", "notificationId"]);
   });
 }

@@ -6,13 +6,14 @@ import { queryClient } from "~/network/serverCache";
 import useLiveQueryOptions from "./useLiveQueryOptions";
 
 /**
- * The answer to `GET path`. Options: `params`, `refetchOn`, `enabled`, and
- * `load` where another module makes the request.
+ * The answer to `GET path`. Options: `params`, `refetchOn`, `enabled`,
+ * `refetchInterval`, and `load` where another module makes the request.
  */
 export default function useServerData(path, options = {}) {
   const shared = useLiveQueryOptions(path, "one", options);
   const { data, error, isLoading, refetch } = useQuery({
     ...shared,
+    refetchInterval: options.refetchInterval,
     queryFn: options.load ?? (() => api.get(path, options.params)),
   });
 

@@ -13,6 +13,8 @@ export const useDevice = create(
     () => ({
       appearance: "automatic",
       serverUrl: ownOrigin,
+      // The change of time zone that was offered here and turned down.
+      declinedZoneChange: null,
       // Names this device among the owner's own; it is not a credential.
       deviceToken: uuid.v4(),
     }),
@@ -26,6 +28,10 @@ export const useDevice = create(
 
 export function chooseAppearance(appearance) {
   useDevice.setState({ appearance });
+}
+
+export function declineZoneChange(declinedZoneChange) {
+  useDevice.setState({ declinedZoneChange });
 }
 
 export function chooseServer(serverUrl) {

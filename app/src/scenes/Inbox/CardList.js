@@ -6,6 +6,7 @@ import Page from "~/components/Page";
 import usePageScroll from "~/components/usePageScroll";
 import WhenReady from "~/components/WhenReady";
 import QuietBar from "~/containers/QuietBar";
+import ZoneOffer from "~/containers/ZoneOffer";
 import {
   loadMoreCards,
   refreshInbox,
@@ -35,6 +36,7 @@ function Notices() {
     <View style={styles.notices}>
       <PermissionNotice />
       <QuietBar />
+      <ZoneOffer />
       <StaleNotice />
       {/* Brings one gap after the notices, and none when there are none. */}
       <View />

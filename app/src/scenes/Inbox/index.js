@@ -3,11 +3,19 @@ import { StyleSheet, View } from "react-native";
 
 import CardList from "./CardList";
 import Filters from "./Filters";
+import QuietButton from "./QuietButton";
 import RefreshButton from "./RefreshButton";
 
 export default function Inbox({ navigation }) {
   useLayoutEffect(() => {
-    navigation.setOptions({ headerRight: () => <RefreshButton /> });
+    navigation.setOptions({
+      headerRight: () => (
+        <View style={styles.buttons}>
+          <QuietButton />
+          <RefreshButton />
+        </View>
+      ),
+    });
   }, [navigation]);
 
   return (
@@ -18,4 +26,7 @@ export default function Inbox({ navigation }) {
   );
 }
 
-const styles = StyleSheet.create({ screen: { flex: 1 } });
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  buttons: { flexDirection: "row" },
+});

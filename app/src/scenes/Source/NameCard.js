@@ -4,9 +4,8 @@ import { useTranslation } from "react-i18next";
 import Card from "~/components/Card";
 import IconButton from "~/components/IconButton";
 import TextField from "~/components/TextField";
+import ChangeSheet, { useChangeForm } from "~/containers/ChangeSheet";
 import SourceHeading from "~/containers/SourceHeading";
-
-import ChangeSheet, { useChangeForm } from "./ChangeSheet";
 
 export default function NameCard({ source, save }) {
   const { t } = useTranslation();

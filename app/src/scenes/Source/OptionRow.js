@@ -7,9 +7,8 @@ import Chips from "~/components/Chips";
 import NavRow from "~/components/NavRow";
 import Text from "~/components/Text";
 import TextField from "~/components/TextField";
+import ChangeSheet, { useChangeForm } from "~/containers/ChangeSheet";
 import useAction from "~/hooks/useAction";
-
-import ChangeSheet, { useChangeForm } from "./ChangeSheet";
 
 function inLargestUnit(total, units) {
   const unit = Object.keys(units).findLast((each) => total % units[each] === 0);

@@ -5,9 +5,8 @@ import Button from "~/components/Button";
 import NavRow from "~/components/NavRow";
 import Text from "~/components/Text";
 import TextField from "~/components/TextField";
+import ChangeSheet, { useChangeForm } from "~/containers/ChangeSheet";
 import useAction from "~/hooks/useAction";
-
-import ChangeSheet, { useChangeForm } from "./ChangeSheet";
 
 export default function SigningRow({ signed, save }) {
   const { t } = useTranslation();

@@ -15,6 +15,7 @@ jest.mock(
   () => require("react-native-safe-area-context/jest/mock").default,
 );
 jest.mock("@gorhom/bottom-sheet", () => require("./standIns/bottomSheet"));
+jest.mock("expo-notifications", () => require("./standIns/notifications"));
 jest.mock("expo-secure-store", () => require("./standIns/secureStore"));
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   const box = (height) => () => ({ x: 0, y: 0, width: 400, height });

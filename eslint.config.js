@@ -34,7 +34,6 @@ const APP_LAYERS = [
   "i18n",
   "theme",
   "lib",
-  "utils",
 ];
 
 function importsRunDownward(root, layers, prefix) {

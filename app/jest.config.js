@@ -9,13 +9,21 @@ const COMPILED_PACKAGES = [
   "@shopify",
   "@gorhom",
   "ky",
+  "victory-native",
+  "d3-",
+  "internmap",
 ];
 
 const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   roots: ["<rootDir>/src"],
-  setupFiles: ["react-native-gesture-handler/jestSetup"],
+  testEnvironment: "<rootDir>/testing/environment.js",
+  transform: { "\\.mjs$": "babel-jest" },
+  setupFiles: [
+    "react-native-gesture-handler/jestSetup",
+    "@shopify/react-native-skia/jestSetup",
+  ],
   setupFilesAfterEnv: ["<rootDir>/testing/setUp.js"],
   moduleNameMapper: {
     "^~/(.*)$": "<rootDir>/src/$1",

@@ -82,6 +82,44 @@ test("a number that turns into words is an error, not zero", () => {
   assert.match(error, /no longer on the page. It last read “12”/);
 });
 
+function valuesOver(selector, lines) {
+  const [first, ...later] = lines.map((line) => shopPage(`<p>${line}</p>`));
+  const watch = watchNumber(first, selector);
+  return [watch, ...later.map(watch.check)].map(
+    ({ value, error }) => error ?? Number(value),
+  );
+}
+
+test("a count that is reworded is still read, and none left is zero", () => {
+  const stock = ["9 in stock", "Only 2 left", "Sold out", "Stock: 30"];
+  assert.deepEqual(valuesOver("stock", stock), [9, 2, 0, 30]);
+  const tickets = ["Only 12 tickets left!", "1 ticket left", "No tickets left"];
+  assert.deepEqual(valuesOver("tickets left", tickets), [12, 1, 0]);
+  const uncounted = shopPage("<p>In stock, ships in 2 days</p>");
+  assert.match(watchNumber(uncounted, "stock").error, /no number/);
+});
+
+test("times and sizes stay in the unit of the first reading", () => {
+  const waits = ["45 min", "1 h 10 min", "2h 5m", "2 hours", "30 seconds"];
+  const labelled = (values) => values.map((value) => `Queue: ${value}`);
+  assert.deepEqual(
+    valuesOver("queue", labelled(waits)),
+    [45, 70, 125, 120, 0.5],
+  );
+  assert.deepEqual(
+    valuesOver("queue", labelled(["1.2 GB", "900 MB"])),
+    [1.2, 0.9],
+  );
+});
+
+test("a currency's code names its rate", () => {
+  const table = `<table><tr><th>Currency<th>Buy<th>Sell
+    <tr><td>USD<td>1.0812<td>1.093<tr><td>GBP<td>0.851<td>0.862</table>`;
+  assert.equal(watchNumber(table, "USD sell").value, "1.093");
+  const list = "<p><b>USD</b> 1.0812</p><p><b>GBP</b> 0.851</p>";
+  assert.equal(watchNumber(list, "USD rate").value, "1.0812");
+});
+
 test("the preview warns of a doubtful separator and a condition that holds", () => {
   const { warnings } = watchNumber("<p>Rate: 3.350</p>", "Rate", 5);
   assert.match(warnings.join(" "), /read as 3\.35\..*already holds/);

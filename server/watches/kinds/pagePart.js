@@ -1,5 +1,5 @@
 import { candidatesOn } from "../page/part/candidates.js";
-import { findPart } from "../page/part/find.js";
+import { findPart, findUnstatedStock } from "../page/part/find.js";
 import {
   aboutOf,
   excerptOf,
@@ -29,10 +29,17 @@ function whyNotFound({ selector }, rivals) {
     : `“${selector}” was not found on the page.`;
 }
 
+/** To someone waiting for stock to come or go, the notice's absence is a value. */
+function findWatched(outline, { selector, direction }, memory) {
+  const finding = findPart(outline, selector, memory);
+  if (finding.found || !direction) return finding;
+  return findUnstatedStock(outline, memory) || finding;
+}
+
 function readPart(outline, watch, baseline) {
-  const { type, found, remember, rivals } = findPart(
+  const { type, found, remember, rivals } = findWatched(
     outline,
-    watch.selector,
+    watch,
     baseline?.state,
   );
   const reading = found && {

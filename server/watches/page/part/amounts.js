@@ -13,12 +13,13 @@ const TRAILING =
   either(String.raw`[Ee]uros? [Ee]ur usd pln Fr Br dollars? pounds zł Kč Ft
   [Kk]r kn [Ll]ei LEI лв [Рр]уб(?:лей|ля|ль)? (?:б\.)?[Рр] грн тг [Dd]in(?:ara)?
   дин TL Dhs? DH [đĐ] VNĐ vnđ บาท تومان ریال ريال درهم جنيه ر\.س د\.إ ש"ח`);
+// A code on a line of its own heads a row of rates.
 const CURRENCY_BEFORE = new RegExp(
-  String.raw`((?<!\p{L})(?:${CODES}|${LEADING}|[A-Z]{1,3}\$)|\p{Sc})[:\s]?$`,
+  String.raw`((?<!\p{L})(?:(?:${CODES})(?!\n)|${LEADING}|[A-Z]{1,3}\$)|\p{Sc})[:\s]?$`,
   "u",
 );
 const CURRENCY_AFTER = new RegExp(
-  String.raw`^(?:[.,][-–]{1,2})?\s?(\p{Sc}|[円元원]|(?:${CODES}|${TRAILING})(?!\p{L}))|^[,:][-–]`,
+  String.raw`^(?:[.,][-–]{1,2})?\s?(\p{Sc}|[円元원]|(?:(?<!\n)(?:${CODES})|${TRAILING})(?!\p{L}))|^[,:][-–]`,
   "u",
 );
 const MILLS = /KW?D|BHD|OMR|JOD|TND/;

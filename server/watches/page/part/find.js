@@ -1,10 +1,12 @@
 import { trackPart } from "./anchors.js";
-import { EXACT_WAYS, locate } from "./locate.js";
-import { priceWithin, productPriceOn } from "./shop/price.js";
+import { trackPrice } from "./shop/namedPrice.js";
 import { isElsewhere, titleOf } from "./shop/product.js";
 import { stockOn } from "./shop/stock.js";
-import { pricedThing, subjectOf } from "./subject.js";
-import { hasWords, nameKey, stemsOf } from "./words.js";
+import { UNSTATED } from "./shop/stockWords.js";
+import { subjectOf } from "./subject.js";
+import { nameKey } from "./words.js";
+
+const PRODUCT_MAX_CHARS = 200;
 
 /**
  * What a watch's selector names on a page: `{type, found, remember()}`, where
@@ -25,10 +27,28 @@ function finding(type, found, notes = () => ({})) {
   return { type, found, remember: () => ({ type, ...notes() }) };
 }
 
+function findPrice(outline, selector, memory) {
+  const tracked = trackPrice(outline, selector, memory);
+  return tracked && finding("price", tracked.price, () => tracked.notes);
+}
+
 function findStock(outline, selector) {
   const stock = subjectOf(selector) === "stock" && stockOn(outline);
-  return stock && finding("stock", stock);
+  return stock && stockFinding(outline, stock);
 }
+
+/** Some shops only take their "Sold out" away, and put nothing in its place. */
+export function findUnstatedStock(outline, memory) {
+  const isSameProduct = memory?.product === productOf(outline);
+  const stock = { level: UNSTATED, text: "", start: 0, end: 0 };
+  return isSameProduct && memory.product && stockFinding(outline, stock);
+}
+
+const productOf = (outline) =>
+  nameKey(titleOf(outline).text.slice(0, PRODUCT_MAX_CHARS));
+
+const stockFinding = (outline, stock) =>
+  finding("stock", stock, () => ({ product: productOf(outline) }));
 
 function findText(outline, selector, memory) {
   const { part, way, takeAnchors, rivals } = trackPart(
@@ -46,46 +66,4 @@ function findText(outline, selector, memory) {
   )
     return null;
   return finding("text", part, () => ({ anchors: takeAnchors() }));
-}
-
-function findPrice(outline, selector, memory) {
-  const { price, place } = memory
-    ? priceAt(outline, memory.place)
-    : firstPrice(outline, selector);
-  if (!price) return null;
-  const { text, sure = false } = price;
-  // The rest of the page must not change how the same "3.350" is read.
-  const { value } = text === memory?.text ? memory : price;
-  const isStandIn = memory?.sure && !sure && value !== memory.value;
-  if (isStandIn) return null;
-  const notes = () => ({ text, value, sure, place });
-  return finding("price", { ...price, value }, notes);
-}
-
-/** "Team price" is a label, the price under "Team", or that of a product so named. */
-function firstPrice(outline, selector) {
-  if (subjectOf(selector) === "price") return priceAt(outline, null);
-  const thing = pricedThing(selector);
-  if (!thing) return {};
-  const title = nameKey(titleOf(outline).text);
-  const isProduct = hasWords(title, stemsOf(nameKey(thing)));
-  const places = [
-    { name: selector, ways: EXACT_WAYS },
-    ...(title === nameKey(thing) ? [] : [{ name: thing, ways: EXACT_WAYS }]),
-    isProduct ? null : { name: thing },
-  ];
-  for (const place of places) {
-    const found = priceAt(outline, place);
-    if (found.price) return found;
-  }
-  return {};
-}
-
-/** The one price under a name, or with no place that of the page's product. */
-function priceAt(outline, place) {
-  if (!place) return { price: productPriceOn(outline), place };
-  const { parts, ways } = locate(outline, place.name, place.ways);
-  const prices = parts.flatMap((part) => priceWithin(outline, part) ?? []);
-  const areOne = prices.every(({ value }) => value === prices[0].value);
-  return { price: areOne && prices[0], place: { name: place.name, ways } };
 }

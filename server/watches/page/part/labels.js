@@ -1,6 +1,5 @@
+import { valueBeside } from "./beside.js";
 import {
-  elementAt,
-  lineAt,
   lineage,
   linesOf,
   oncePerOutline,
@@ -13,7 +12,6 @@ import { addRow } from "./tables.js";
 import { nameKey } from "./words.js";
 
 const LABEL_MAX_CHARS = 100;
-const TILE_VALUE_MAX_CHARS = 24;
 const LEADING_LABEL =
   /^([^:：=]{1,60}?)(?::(?!\/\/|\d\d)|(?<!\d):(?=\d)|：| ?= ?)/;
 const CAPTIONS = new Set(["caption", "summary", "legend"]);
@@ -72,46 +70,4 @@ function definitionsOf(outline, term) {
     if (outline.ranges.has(node)) definitions.push(rangeOf(outline, node));
   }
   return definitions;
-}
-
-/** The rest of a label's line, else the figure of its tile, else the next block. */
-function valueBeside(outline, label) {
-  const line = lineAt(outline, label.end);
-  const holder = elementAt(outline, label.end - 1);
-  if (/[^\s:：]/.test(textIn(outline, { start: label.end, end: line.end }))) {
-    return [{ start: label.end, end: nextLabelStart(outline, holder, line) }];
-  }
-  let box = holder;
-  while (box.parent && sizeOf(rangeOf(outline, box)) <= sizeOf(label) + 1) {
-    box = box.parent;
-  }
-  const { start, end } = rangeOf(outline, box);
-  if (end <= line.end) {
-    const figure = { start, end: label.start };
-    const isTile =
-      sizeOf(figure) <= TILE_VALUE_MAX_CHARS &&
-      /\d/.test(textIn(outline, figure));
-    return isTile ? [figure] : [];
-  }
-  const next = lineAt(outline, line.end + 1);
-  let block = elementAt(outline, next.start);
-  while (block !== box && block.parent !== box) block = block.parent;
-  const blockEnd = block === box ? next.end : rangeOf(outline, block).end;
-  return [{ start: next.start, end: Math.max(next.end, blockEnd) }];
-}
-
-/** In "<b>Gate:</b> 4 <b>Seat:</b> 9" the first value ends at the second label. */
-function nextLabelStart(outline, holder, line) {
-  for (let node = holder.next; node; node = node.next) {
-    const range = outline.ranges.get(node);
-    if (range?.start >= line.end) break;
-    if (
-      range &&
-      node.name === holder.name &&
-      textIn(outline, range).endsWith(":")
-    ) {
-      return range.start;
-    }
-  }
-  return line.end;
 }

@@ -59,6 +59,20 @@ for (const [selector, value] of [
   });
 }
 
+for (const html of [
+  `<p><strong>Hours</strong></p><p>Mon 9–5</p><p>Tue 9–6</p><p><b>Contact</b></p><p>555</p>`,
+  `<p><b>Hours:</b></p><p><b>Mon</b> 9–5</p><p><b>Tue</b> 9–6</p><h2>Contact</h2>`,
+  `<p><b>Hours</b><br>Mon 9–5<br>Tue 9–6</p><p>Call us</p>`,
+  `<div><div class="card-title">Hours</div><p>Mon 9–5</p><p>Tue 9–6</p></div><p>Call us</p>`,
+  `<p class="font-bold">Hours</p><p>Mon 9–5</p><p>Tue 9–6</p><footer>Call us</footer>`,
+  `<p>Hours: Mon 9–5<br>Tue 9–6<br>Phone: 555</p>`,
+  `<p>Hours:<br>Mon 9–5<br>Tue 9–6</p><p>Call us</p>`,
+]) {
+  test(`a title that is no heading covers all its lines in ${html}`, () => {
+    assert.equal(preview(html, "Hours").value, "Mon 9–5 Tue 9–6");
+  });
+}
+
 test("a name that fits two places is refused, and both are offered first", () => {
   const { error, candidates } = preview(LIBRARY, "Phone");
   assert.match(error, /several places/);

@@ -109,11 +109,14 @@ function countUpTo(items, position) {
 export const itemAt = (items, position) =>
   items[countUpTo(items, position) - 1];
 
-/** The first `limit` of `items`, sorted by `start`, that lie inside a range. */
+/** The first `limit` of `items`, sorted and apart, that reach into a range. */
 export function itemsIn(items, range, limit) {
-  const first = countUpTo(items, range.start - 1);
-  const last = Math.min(first + limit, countUpTo(items, range.end));
-  return items.slice(first, last).filter((item) => holds(range, item));
+  const begun = countUpTo(items, range.start);
+  const first = items[begun - 1]?.end > range.start ? begun - 1 : begun;
+  return items.slice(
+    first,
+    Math.min(first + limit, countUpTo(items, range.end - 1)),
+  );
 }
 
 export const linesOf = oncePerOutline((outline) => {

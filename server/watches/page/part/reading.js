@@ -49,6 +49,7 @@ export function aboutOf({ page }) {
 /** What was found, with the rest of its line. */
 export function excerptOf(outline, { text, start, end }) {
   if (start === undefined) return `${text} (from the page’s product data)`;
+  if (start === end) return text;
   const around = {
     start: Math.max(lineAt(outline, start).start, start - EXCERPT_SIDE_CHARS),
     end: Math.min(lineAt(outline, end).end, end + EXCERPT_SIDE_CHARS),

@@ -6,9 +6,10 @@ import { asPrice, findAmounts } from "./amounts.js";
 import { ambiguityWarnings } from "./reading.js";
 import { priceDigits } from "./shop/price.js";
 import { stockTrend } from "./shop/stock.js";
-import { IN_STOCK, OUT_OF_STOCK } from "./shop/stockWords.js";
+import { IN_STOCK, OUT_OF_STOCK, UNSTATED } from "./shop/stockWords.js";
 
 const VALUE_MAX_CHARS = 200;
+const PRODUCT_MAX_CHARS = 80;
 const BRIEF_MAX_WORDS = 4;
 const WANTED_WHEN_PICKED = ["Counter", "Token"];
 const UNCHANGED = { changed: false, message: null };
@@ -24,9 +25,16 @@ function agreeOnValue(baseline, first, second) {
   return first.value === second.value ? second : null;
 }
 
+function namingWarnings({ assumed }) {
+  if (!assumed) return [];
+  const product = oneLine(cutText(assumed.product, PRODUCT_MAX_CHARS));
+  const name = product ? `, “${product}”` : "";
+  return [`“${assumed.thing}” is taken to mean this page’s product${name}.`];
+}
+
 const price = {
   valueOf: ({ value }) => priceDigits(value),
-  warnings: ambiguityWarnings,
+  warnings: (found) => [...ambiguityWarnings(found), ...namingWarnings(found)],
   agree: agreeOnValue,
   compare(baseline, reading, watch) {
     const [before, after] = [Number(baseline.value), Number(reading.value)];
@@ -59,9 +67,13 @@ const stock = {
     if (trend === 0) return UNCHANGED;
     const edge = trend > 0 ? "appears" : "disappears";
     const change = `${baseline.value} → ${reading.value}`;
+    const news =
+      reading.value === UNSTATED
+        ? `${change}. The page no longer says whether it is in stock.`
+        : change;
     const message = {
       title: change,
-      body: `${change}\n${reading.state.about}`,
+      body: `${news}\n${reading.state.about}`,
       url: watch.targetUrl,
     };
     return {

@@ -4,7 +4,7 @@ import { foldPageText } from "../text.js";
 const LETTER = "[a-zß-ɏͰ-ӿḀ-ỿ]";
 const MARKUP_MAX_CHARS = 300;
 const FILLER =
-  /^(?:the|a|an|of|in|on|for|and|current|number|count|section|part|row|column|table|list|box|field|line|plan|value)$/;
+  /^(?:the|a|an|of|in|on|for|and|current|number|count|section|part|row|column|table|list|box|field|line|plan|value|rate|amount)$/;
 
 /**
  * A pattern that finds any of the comma-separated phrases in lower-case text.

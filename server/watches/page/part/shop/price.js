@@ -1,11 +1,14 @@
 import { LISTING_AMOUNTS, asPrice } from "../amounts.js";
-import { itemsIn, oncePerOutline } from "../outline.js";
+import { holds, itemsIn, oncePerOutline } from "../outline.js";
 import { offersOn } from "./offers.js";
 import { buyButtonOf, distanceFromTitle, isElsewhere } from "./product.js";
 import { shownPricesOn } from "./shownPrices.js";
 
 const PLAUSIBLE_SCORE = 2.5;
 const SURE_SCORE = 6;
+/** Marked as the price, with a currency, and beside the title. */
+const PLAIN_SCORE = 8;
+const REPRICING_MAX_RATIO = 5;
 /** Nearness counts half at this distance. */
 const NEAR_TITLE_CHARS = 600;
 const NEAR_BUTTON_CHARS = 150;
@@ -26,12 +29,20 @@ export const productPriceOn = oncePerOutline((outline) => {
   return best ? { ...best, declared: false } : null;
 });
 
+export function isProductPage(outline) {
+  const price = productPriceOn(outline);
+  return Boolean(price?.declared || (price?.sure && buyButtonOf(outline)));
+}
+
 /** The one selling price in a part of the page, or null. */
 export function priceWithin(outline, part) {
   const prices = itemsIn(shownPricesOn(outline), part, LISTING_AMOUNTS);
   if (prices.length === LISTING_AMOUNTS) return null;
+  // "Shipping: $4" is no selling price, but it is what "shipping cost" asks for.
   const [best, ...others] = prices
-    .filter(({ struck, score }) => !struck && score > -2)
+    .filter(
+      (price) => !price.struck && (price.score > -2 || holds(price, part)),
+    )
     .sort((a, b) => b.score - a.score);
   const isTied = others.some(
     ({ score, value }) => score === best.score && value !== best.value,
@@ -62,7 +73,7 @@ function ranked(outline) {
     .sort((a, b) => b.score - a.score);
 }
 
-/** Metadata decides, unless the page shows that it is the old price or in cents. */
+/** Metadata decides, unless the page shows that it is out of date or in cents. */
 function declaredPrice(outline, shown, best) {
   const priced = offersOn(outline).filter((offer) => offer.amount);
   const offers = priced[0]?.chosen ? [priced[0]] : priced;
@@ -91,13 +102,20 @@ function declaredPrice(outline, shown, best) {
   ] = offers;
   const isReduced = struck.has(value) && best?.value < value;
   const isInCents = Math.round(best?.value * 100) === value;
-  if (isReduced || isInCents) return best;
+  if (isReduced || isInCents || (best && supersedes(best, value))) return best;
   const code = /^[a-z]{3}$/i.test(currency) ? currency.toUpperCase() : null;
   return {
     value,
     currency: code,
     text: [priceDigits(value), code].join(" ").trim(),
   };
+}
+
+/** A shown price that only lost its cents or its separator is a misreading. */
+function supersedes({ score, value }, declared) {
+  const isRounded = Number.isInteger(value) && Math.abs(value - declared) < 1;
+  const ratio = Math.max(value / declared, declared / value);
+  return score >= PLAIN_SCORE && !isRounded && ratio < REPRICING_MAX_RATIO;
 }
 
 /** A price as a plain decimal, with both digits of its cents. */

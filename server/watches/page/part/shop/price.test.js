@@ -47,6 +47,11 @@ for (const [content, price] of [
   [jsonLd({ priceSpecification: [{ price: 21 }] }), 21],
   [`${jsonLd({ price: 2499 })}<p>$24.99</p>`, 24.99],
   [`${jsonLd({ price: 40 })}<p><s>$40</s> $25</p>`, 25],
+  [`${jsonLd({ price: 40 })}<p class="price">$25</p>`, 25],
+  [`${jsonLd({ price: 24.99 })}<p class="price">$25</p>`, 24.99],
+  [`${jsonLd({ price: 24.99 })}<p class="price">$2499</p>`, 24.99],
+  [`${jsonLd({ price: 40 })}<p>A spare lid is $3</p>`, 40],
+  [`<p>Price: $40</p><p>Instant savings: $15</p><p>You pay: $25</p>`, 25],
   [`${jsonLd({ price: 0 })}<p>$25</p>`, 25],
   [`${jsonLd([{ price: 20 }, { price: 30 }])}<p>$30</p>`, 30],
   [`<script type="application/ld+json">{broken</script><p>$25</p>`, 25],
@@ -78,9 +83,19 @@ test("a price is named by its plan, its row or its product", () => {
     [plans, "price of the Team plan", "12"],
     [plans, "diesel price", "1.79"],
     [shop, "kettle price", "25"],
+    [shopPage(`<p>$25</p><p>Shipping: $4</p>${BUY}`), "shipping cost", "4"],
+    [shop, "shipping cost", undefined],
+    [plans, "price of the Pro plan", undefined],
   ]) {
     assert.equal(watchPrice(html, { selector }).value, value, selector);
   }
+});
+
+test("on a product's page, another name for it is taken with a warning", () => {
+  const shop = shopPage(`<p>$25</p>${BUY}${OTHERS}<p>Steel boiler $9</p>`);
+  const { value, warnings } = watchPrice(shop, { selector: "boiler price" });
+  assert.equal(value, "25");
+  assert.match(warnings[0], /“boiler” is taken to mean .* “Trail Kettle”/);
 });
 
 test("a page of several products has no single price, and offers each", () => {

@@ -1,12 +1,13 @@
 import { anyPhrase } from "../words.js";
 
-export const PRICE = anyPhrase(`price, preis, prix, precio, prezzo, preço,
+export const PRICE =
+  anyPhrase(`price, you pay, preis, prix, precio, prezzo, preço,
   prijs, pris, hinta, hind, cena, cijena, kaina, ár, ára, preț, pret, fiyat*,
   harga, giá, цена, ціна, стоимость, τιμή, מחיר, السعر, قیمت, ราคา, 价格, 價格, 価格,
   售价, 售價, 特價, 特价, 網路價, 優惠價, 판매가, 가격`);
 
 export const CURRENT = anyPhrase(`now, only, sale, our price, your price,
-  special price, current price, discount* price,
+  special price, current price, discount* price, you pay,
   jetzt, nur, maintenant, ahora, ora, por, nu,
   teraz, naša cena, naše cena, сейчас, 特價, 特价, 優惠價, 现价`);
 
@@ -51,7 +52,8 @@ export const OTHER_PRODUCTS = anyPhrase(`related, similar, also like, also
   추천`);
 
 export const BUY = anyPhrase(`add to cart, add to basket, add to bag, add to
-  trolley, add to shopping, buy, in den warenkorb, in den einkaufswagen, kaufen,
+  trolley, add to shopping, buy, order now, book now, get tickets,
+  in den warenkorb, in den einkaufswagen, kaufen,
   ajouter au panier, acheter, al carrito, a la cesta, comprar, al carrello,
   acquista, ao carrinho, in winkelwagen, in winkelmand*, aan winkelwagen,
   bestellen, i varukorg*, köp, i kurv, køb, i handlekurv*, kjøp, ostoskoriin,

@@ -1,5 +1,12 @@
 import { foldPageText } from "../../text.js";
-import { elementAt, lineage, linesOf, rangeOf, sizeOf } from "../outline.js";
+import {
+  elementAt,
+  lineage,
+  linesOf,
+  rangeOf,
+  sizeOf,
+  textIn,
+} from "../outline.js";
 import { anyPhrase, markupWords } from "../words.js";
 import { offersOn } from "./offers.js";
 import {
@@ -9,14 +16,8 @@ import {
   leadsAway,
   nearestToTitle,
 } from "./product.js";
-import {
-  BARE_IN_STOCK,
-  IN_STOCK,
-  NONE_IN_STOCK,
-  ON_ORDER,
-  OUT_OF_STOCK,
-  STOCK_WORDING,
-} from "./stockWords.js";
+import { IN_STOCK, ON_ORDER, OUT_OF_STOCK, UNSTATED } from "./stockWords.js";
+import { WAITING_LIST, levelSaidBy } from "./stockWording.js";
 
 const STATEMENT_MAX_CHARS = 160;
 const NEAR_TITLE_CHARS = 1500;
@@ -25,9 +26,13 @@ const DECLARED = new Map([
   [ON_ORDER, /preorder|presale|backorder|madetoorder|availablefororder/],
   [OUT_OF_STOCK, /outofstock|soldout|discontinued|reserved|^oos$/],
 ]);
-const VARIANT_MARKUP = anyPhrase("swatch*, size, sizes, filter*");
-const OTHER_SUBJECT =
-  /^(?:if|wenn|falls|si) |\?$|(?:pickup|pick-up|collect|collection|delivery|shipping|wrap|wrapping|image|video|reviews?):? (?:is |are )?(?:currently )?(?:not |un)available/;
+const VARIANT_MARKUP = anyPhrase("swatch*, size, sizes, filter*, pickup");
+const DORMANT_MARKUP = anyPhrase("badge*, modal, popup, tooltip, template");
+const CHOOSE = anyPhrase(
+  "select, choose, wähl*, auswählen, choisi*, sélectionne*, elige, seleccion*, scegli, kies",
+);
+const CHOICE_MAX_CHARS = 200;
+const LEVELS = [OUT_OF_STOCK, UNSTATED, ON_ORDER, IN_STOCK];
 
 /**
  * Whether the page's own product can be had, or null: `{level, text}`, where
@@ -36,9 +41,14 @@ const OTHER_SUBJECT =
  * for everything.
  */
 export function stockOn(outline) {
-  const statement = nearestToTitle(outline, statementsOn(outline));
   const button = buyButtonOf(outline);
   const canBuy = Boolean(button) && !button.disabled;
+  const statement = nearestToTitle(
+    outline,
+    statementsOn(outline).filter(
+      (line) => !canBuy || !isDormant(outline, line),
+    ),
+  );
   const isNear =
     statement && distanceFromTitle(outline, statement) <= NEAR_TITLE_CHARS;
   if (isNear && statement.level === OUT_OF_STOCK && !canBuy) return statement;
@@ -48,13 +58,32 @@ export function stockOn(outline) {
     return level === statement?.level ? statement : { level, text: level };
   if (isNear || !button || statement?.start < button.start)
     return statement ?? null;
-  return { level: canBuy ? IN_STOCK : OUT_OF_STOCK, text: button.text };
+  const isOpen = canBuy || awaitsChoice(outline, button);
+  return { ...button, level: isOpen ? IN_STOCK : OUT_OF_STOCK };
+}
+
+/** Themes carry these on every product, and let a style sheet hide them. */
+function isDormant(outline, { level, text, start }) {
+  return (
+    level === OUT_OF_STOCK &&
+    (WAITING_LIST.test(foldPageText(text)) ||
+      lineage(elementAt(outline, start), 4).some((element) =>
+        DORMANT_MARKUP.test(markupWords(element)),
+      ))
+  );
+}
+
+/** A buy button is also switched off until a size or colour is picked. */
+function awaitsChoice(outline, { start }) {
+  const from = Math.max(0, start - CHOICE_MAX_CHARS);
+  return CHOOSE.test(
+    textIn(outline, { start: from, end: start }).toLowerCase(),
+  );
 }
 
 /** Positive when a product has become easier to get, negative when harder. */
 export function stockTrend(before, after) {
-  const levels = [...STOCK_WORDING.keys()];
-  return levels.indexOf(after) - levels.indexOf(before);
+  return LEVELS.indexOf(after) - LEVELS.indexOf(before);
 }
 
 /** A product with variants is as available as the best of them. */
@@ -85,14 +114,6 @@ function isBrief(text) {
   return (
     text.length * (/\p{Ideographic}/u.test(text) ? 5 : 1) <= STATEMENT_MAX_CHARS
   );
-}
-
-function levelSaidBy(text) {
-  const words = foldPageText(text);
-  if (NONE_IN_STOCK.test(words)) return OUT_OF_STOCK;
-  const said = [...STOCK_WORDING].find(([, wording]) => wording.test(words));
-  if (said) return OTHER_SUBJECT.test(words) ? null : said[0];
-  return BARE_IN_STOCK.test(words) ? IN_STOCK : null;
 }
 
 /** One size among several, or a link such as a menu's "Pre-order". */

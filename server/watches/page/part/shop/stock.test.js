@@ -31,6 +31,20 @@ for (const [content, level] of [
   [declared("OutOfStock") + BUY, OUT_OF_STOCK],
   [declared("InStock") + SOLD_OUT, OUT_OF_STOCK],
   [declared("BackOrder"), ON_ORDER],
+  ["<p>3 in stock (can be backordered)</p>", IN_STOCK],
+  ["<p>3 left</p>", IN_STOCK],
+  ["<p>Tickets available</p>", IN_STOCK],
+  ["<p>No tickets left!</p>", OUT_OF_STOCK],
+  ["<p>0 available</p>", OUT_OF_STOCK],
+  [`<p>No reviews available</p>${BUY}`, IN_STOCK],
+  ["<p>In stock, free delivery available</p>", IN_STOCK],
+  [`<p>Not available for in-store pickup</p>${BUY}`, IN_STOCK],
+  ["<button>Join the waitlist</button>", OUT_OF_STOCK],
+  [`<p>Notify me when available</p>${BUY}`, IN_STOCK],
+  [`<p class="badge">Sold out</p>${BUY}`, IN_STOCK],
+  [`<p class="badge">Sold out</p>`, OUT_OF_STOCK],
+  [SOLD_OUT + BUY, OUT_OF_STOCK],
+  ["<p>Select a size</p><button disabled>Add to cart</button>", IN_STOCK],
 ]) {
   test(`the stock is “${level}” in ${content}`, () => {
     const { value, error } = watchStock(content);
@@ -49,6 +63,16 @@ test("back in stock is told each time, and selling out is not", () => {
   );
   const back = "Out of stock → In stock";
   assert.deepEqual(titles, [back, undefined, undefined, back]);
+});
+
+test("a “Sold out” that is only taken away is told to whoever waits for stock", () => {
+  const silent = shopPage("<p>Ships from Leeds</p>");
+  const { message } = watchStock(SOLD_OUT, "appears").check(silent);
+  assert.equal(message.title, "Out of stock → Not stated");
+
+  const otherPage = "<h1>Our kettles</h1><p>Have a look around</p>";
+  assert.ok(watchStock(SOLD_OUT, "appears").check(otherPage).error);
+  assert.match(watchStock(SOLD_OUT).check(silent).error, /“Out of stock”/);
 });
 
 test("a falling count is no change of stock", () => {

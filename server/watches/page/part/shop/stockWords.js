@@ -1,10 +1,11 @@
 import { anyPhrase } from "../words.js";
 
 export const OUT_OF_STOCK = "Out of stock";
+export const UNSTATED = "Not stated";
 export const ON_ORDER = "Available to order";
 export const IN_STOCK = "In stock";
 
-/** From least to most available. "Not in stock" must be tried before "in stock". */
+/** "Not in stock" must be tried before "in stock". */
 export const STOCK_WORDING = new Map([
   [
     OUT_OF_STOCK,
@@ -53,11 +54,3 @@ export const STOCK_WORDING = new Map([
     มีสินค้า, במלאי, 有货, 现货, 現貨, 有庫存, 在庫あり, 재고 있음`),
   ],
 ]);
-
-/** These speak of stock only on their own: not in "Available in three colours". */
-export const BARE_IN_STOCK =
-  /(?:^|: )(?:\d+ )?(?:available|verfügbar|disponibles?|disponibile|disponível|beschikbaar|dostępny|διαθέσιμο|tersedia|متوفر|موجود)[.!]?$|\bonly [1-9]\d* left/;
-
-/** "In stock: 0", and "Email me when this item is back in stock". */
-export const NONE_IN_STOCK =
-  /(?:stock|available|availability): ?(?:0|no|none)[.!]?$|\b(?:when|once) (?:[a-z']+ ){0,5}(?:in stock|available)\b/;

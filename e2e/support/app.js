@@ -2,9 +2,8 @@ import assert from "node:assert/strict";
 import { join } from "node:path";
 import { trackAlerts } from "./alerts.js";
 import { browser } from "./browser.js";
+import { signedInAs } from "./signedIn.js";
 import { PATIENCE_MS } from "../../server/testing/eventually.js";
-
-const TOKEN_KEY = "webhook-inbox.token";
 
 function collectFaults(context) {
   const faults = [];
@@ -29,18 +28,13 @@ export async function openApp(
   server,
   { owner, path = "", width = 390, height = 844, dark, ...contextOptions } = {},
 ) {
-  const localStorage = owner ? [{ name: TOKEN_KEY, value: owner.token }] : [];
   const context = await browser.newContext({
-    baseURL: `${server.url}/app/`,
+    ...signedInAs(server, owner),
     viewport: { width, height },
     colorScheme: dark ? "dark" : "light",
     locale: "en-GB",
     timezoneId: "UTC",
     permissions: ["notifications", "clipboard-read", "clipboard-write"],
-    storageState: {
-      cookies: [],
-      origins: [{ origin: server.url, localStorage }],
-    },
     ...contextOptions,
   });
   context.setDefaultTimeout(PATIENCE_MS);

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { once } from "node:events";
 import { test } from "node:test";
 import WebSocket, { WebSocketServer } from "ws";
-import { createEvents } from "../../platform/events.js";
+import { openEvents } from "../../platform/events.js";
 import { createSocketRelay } from "../push/socketRelay.js";
 import { ACK_WITHIN_MS, HEARTBEAT_MS, createLink } from "./link.js";
 
@@ -27,7 +27,7 @@ async function sendUnanswered(t, clientOptions) {
     return closed;
   });
   t.mock.timers.enable({ apis: ["setTimeout", "setInterval"] });
-  const relay = createSocketRelay(createEvents());
+  const relay = createSocketRelay(await openEvents({}));
   relay.register(DEVICE, createLink(socket));
   return { socket, outcome: relay.send(DEVICE, { id: "alert" }) };
 }

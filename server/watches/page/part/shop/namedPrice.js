@@ -1,6 +1,7 @@
 import { EXACT_WAYS, WITHIN, locate } from "../locate.js";
 import { pricedThing, subjectOf } from "../subject.js";
 import { hasWords, nameKey, stemsOf } from "../words.js";
+import { bystandersOf, wasBystander } from "./bystanders.js";
 import { isProductPage, priceWithin, productPriceOn } from "./price.js";
 import { OTHER_SUM } from "./priceWords.js";
 import { isElsewhere, titleOf } from "./product.js";
@@ -14,9 +15,17 @@ export function trackPrice(outline, selector, memory) {
   const { text, sure = false } = price;
   // The rest of the page must not change how the same "3.350" is read.
   const { value } = text === memory?.text ? memory : price;
-  const isStandIn = memory?.sure && !sure && value !== memory.value;
-  if (isStandIn) return null;
-  return { price: { ...price, value }, notes: { text, value, sure, place } };
+  if (memory && value !== memory.value && isStandIn(outline, price, memory)) {
+    return null;
+  }
+  const bystanders = place ? null : bystandersOf(outline, price);
+  const notes = { text, value, sure, place, bystanders };
+  return { price: { ...price, value }, notes };
+}
+
+function isStandIn(outline, price, { sure, bystanders }) {
+  if (sure && !price.sure) return true;
+  return Boolean(bystanders) && wasBystander(outline, price, bystanders);
 }
 
 /** "Team price" is a label, the price under "Team", or that of a product so named. */

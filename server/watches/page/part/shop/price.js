@@ -19,7 +19,7 @@ const RANKED_MAX = 500;
  * declared}`, with `start` and `end` where the page shows it.
  */
 export const productPriceOn = oncePerOutline((outline) => {
-  const shown = ranked(outline);
+  const shown = rankedPricesOn(outline);
   const best = shown.find(
     ({ struck, score }) => !struck && score >= PLAUSIBLE_SCORE,
   );
@@ -50,7 +50,8 @@ export function priceWithin(outline, part) {
   return best && !isTied ? best : null;
 }
 
-function ranked(outline) {
+/** The sums shown for the page's own product, the likeliest price first. */
+export const rankedPricesOn = oncePerOutline((outline) => {
   const button = buyButtonOf(outline);
   const nearness = (distance, half) => half / (half + Math.abs(distance));
   let ahead = 0;
@@ -71,7 +72,7 @@ function ranked(outline) {
       return { ...price, score, sure };
     })
     .sort((a, b) => b.score - a.score);
-}
+});
 
 /** Metadata decides, unless the page shows that it is out of date or in cents. */
 function declaredPrice(outline, shown, best) {

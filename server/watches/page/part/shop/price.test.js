@@ -138,6 +138,18 @@ test("when the price is gone, no other sum stands in for it", () => {
   }
 });
 
+test("a sum that was there all along is the price only once it is shown as such", () => {
+  const page = (price) =>
+    shopPage(`${price}${BUY}<p>Spare lid</p><p class="price">$19</p>`);
+  const after = (price) =>
+    watchPrice(page(`<p>$40</p><p class="sale price">$25</p>`)).check(
+      page(price),
+    );
+  assert.match(after("").error, /no longer on the page/);
+  assert.equal(after(`<p class="price">$19</p>`).value, "19");
+  assert.equal(after(`<p class="price">$40</p>`).value, "40");
+});
+
 test("3.350 is settled by the page's other prices, then by its language", () => {
   const read = (content, lang) =>
     watchPrice(shopPage(content, { lang }).replace("$0.00", "")).value;

@@ -19,7 +19,8 @@ export const FORMER = anyPhrase(`was, rrp, msrp, mrp, m.r.p, list price, retail
   cena, lowest price, старая цена, 原价, 原價, 定價, 定価, 市價, 建議售價, 정가`);
 
 /** Sums that a shop names beside a price. */
-export const OTHER_SUM = anyPhrase(`shipping, delivery, postage, p&p, orders
+export const OTHER_SUM = anyPhrase(`shipping, delivery, postage, p&p, s&h,
+  earn, rewards, protection, weight, orders
   over, orders of, orders above, spend, save, saving*, off, discount, coupon,
   voucher, gift card, cashback, deposit, fee, warranty, subtotal, basket, cart,
   versand*, lieferung, sparen, ersparnis, rabatt, gutschein, pfand, warenkorb,

@@ -17,7 +17,11 @@ import {
   nearestToTitle,
 } from "./product.js";
 import { IN_STOCK, ON_ORDER, OUT_OF_STOCK, UNSTATED } from "./stockWords.js";
-import { WAITING_LIST, levelSaidBy } from "./stockWording.js";
+import {
+  FEATURE_UNAVAILABLE,
+  WAITING_LIST,
+  levelSaidBy,
+} from "./stockWording.js";
 
 const STATEMENT_MAX_CHARS = 160;
 const NEAR_TITLE_CHARS = 1500;
@@ -66,7 +70,9 @@ export function stockOn(outline) {
 function isDormant(outline, { level, text, start }) {
   return (
     level === OUT_OF_STOCK &&
-    (WAITING_LIST.test(foldPageText(text)) ||
+    ([WAITING_LIST, FEATURE_UNAVAILABLE].some((wording) =>
+      wording.test(foldPageText(text)),
+    ) ||
       lineage(elementAt(outline, start), 4).some((element) =>
         DORMANT_MARKUP.test(markupWords(element)),
       ))

@@ -43,6 +43,8 @@ for (const [content, level] of [
   [`<p>Notify me when available</p>${BUY}`, IN_STOCK],
   [`<p class="badge">Sold out</p>${BUY}`, IN_STOCK],
   [`<p class="badge">Sold out</p>`, OUT_OF_STOCK],
+  [`<p>Chat unavailable</p>${BUY}`, IN_STOCK],
+  [`<p>Currently unavailable</p>${BUY}`, OUT_OF_STOCK],
   [SOLD_OUT + BUY, OUT_OF_STOCK],
   ["<p>Select a size</p><button disabled>Add to cart</button>", IN_STOCK],
 ]) {

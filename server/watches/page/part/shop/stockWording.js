@@ -4,6 +4,9 @@ import { IN_STOCK, OUT_OF_STOCK, STOCK_WORDING } from "./stockWords.js";
 /** "Email me when this item is back in stock". */
 export const WAITING_LIST =
   /(?:notif|mail|alert|know|tell|text).{0,40} (?:when|once|as soon as) (?:[a-z']+ ){0,5}(?:in stock|available)\b|^(?:notify me|join (?:the )?wait(?:ing)? ?list|back in stock (?:alert|notification)s?)$/;
+/** "Chat unavailable", as against "Item unavailable" and "Currently unavailable". */
+export const FEATURE_UNAVAILABLE =
+  /^(?!item|product|stock|ticket|now |[a-z]+ly )[a-z]+ (?:is )?(?:not |un)available/;
 const NONE_IN_STOCK =
   /(?:stock|available|availability): ?(?:0|no|none)[.!]?$|^(?:0|no|none) (?:[a-z]+ )?(?:left|remaining|available)(?: in stock)?[.!]?$/;
 /** These speak of stock only on their own: not in "Available in three colours". */

@@ -76,7 +76,11 @@ export default [
   {
     files: ["server/**", "contract/**"],
     settings: { "import/ignore": ["node_modules"] },
-    rules: { "import/named": "error", "no-console": "error" },
+    rules: {
+      "import/named": "error",
+      "import/no-unresolved": ["error", { ignore: ["^[^.]"] }],
+      "no-console": "error",
+    },
   },
   // These pass functions to the browser to run.
   {

@@ -3,6 +3,7 @@ import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import pg from "pg";
+import { connectDatabase } from "../platform/database/open.js";
 
 async function administer(statement) {
   const client = new pg.Client(process.env.TEST_DATABASE_URL);
@@ -32,4 +33,17 @@ export async function createStorage() {
         await administer(`drop database ${name} with (force)`);
     },
   };
+}
+
+export const connectStorage = (env) =>
+  connectDatabase({ databaseUrl: env.DATABASE_URL, dataDir: env.DATA_DIR });
+
+/** Every row of every table, by the table's name. */
+export async function readTables(db) {
+  const names = await (db.client.dialect === "sqlite3"
+    ? db("sqlite_master").where({ type: "table" }).pluck("name")
+    : db("pg_tables").where({ schemaname: "public" }).pluck("tablename"));
+  return Object.fromEntries(
+    await Promise.all(names.map(async (name) => [name, await db(name)])),
+  );
 }

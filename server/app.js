@@ -21,6 +21,7 @@ import { refusal } from "./platform/errors.js";
 import { bearerOf } from "./platform/http/bearer.js";
 import { answerError } from "./platform/http/errorAnswers.js";
 import { acceptJsonBodies } from "./platform/http/jsonBodies.js";
+import { isDirectlyLocal } from "./platform/http/local.js";
 import {
   createValidatorCompiler,
   schemaRefusal,
@@ -72,6 +73,14 @@ async function ownerApi(app) {
   for (const feature of OWNER_FEATURES) await app.register(feature);
 }
 
+/** Anyone can sign in to the demo, so only this machine may reach it. */
+async function refuseVisitors(request) {
+  if (!isDirectlyLocal(request))
+    throw refusal("forbidden", {
+      message: "The demo answers only on localhost, and not through a proxy.",
+    });
+}
+
 /** The whole HTTP interface, on an instance that is decorated with `services`. */
 export async function inboxApp(app) {
   const { db, mailer, config } = app.services;
@@ -81,6 +90,7 @@ export async function inboxApp(app) {
   app.setNotFoundHandler((request, reply) =>
     answerError(refusal("not_found"), request, reply),
   );
+  if (config.demo) app.addHook("onRequest", refuseVisitors);
 
   await app.register(swagger, {
     openapi: {

@@ -1,4 +1,5 @@
 import { mkdirSync } from "node:fs";
+import * as emailSignIn from "./accounts/emailSignIn.js";
 import { createSocketRelay } from "./delivery/push/socketRelay.js";
 import { createLocalBilling } from "./plans/localBilling.js";
 import { systemClock } from "./platform/clock.js";
@@ -39,6 +40,7 @@ export async function openServices(config, log, standIns) {
     push: createSocketRelay(events),
     jobs: createJobs(log),
     mailer: createMailer(config),
+    emailSignIn,
     outbound: createOutbound(config),
     reader: createReader(log),
     print,

@@ -37,6 +37,8 @@ export async function issueCode(
   // From 1, because 000000 is the demo's code and works nowhere else.
   const code = String(randomInt(1, 1_000_000)).padStart(6, "0");
   await db.transaction(async (trx) => {
+    // A new address has no row to lock, so parallel requests queue on this one.
+    await trx("installation").forUpdate();
     if (config.rateLimits) {
       checkIssueLimits(
         await trx("codes")
@@ -58,6 +60,8 @@ export async function issueCode(
   return code;
 }
 
+export const digitsOf = (typed) => typed.replace(/\D/g, "");
+
 /** Uses the code up, or throws. Both steps are atomic, so parallel guesses count. */
 export async function redeemCode({ db, clock, secrets }, purpose, typed) {
   const tried = await db("codes")
@@ -71,7 +75,7 @@ export async function redeemCode({ db, clock, secrets }, purpose, typed) {
       "id",
       tried.map(({ id }) => id),
     )
-    .where({ digest: secrets.digest(purpose + typed.replace(/\D/g, "")) })
+    .where({ digest: secrets.digest(purpose + digitsOf(typed)) })
     .update({ digest: null });
   if (!redeemed) throw refusal("wrong_code", { field: "code" });
 }

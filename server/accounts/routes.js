@@ -9,13 +9,13 @@ import { settings, timeZones } from "@webhook-inbox/contract/schemas/settings";
 import { HOUR_MS } from "@webhook-inbox/contract/time";
 import { presentUser } from "../plans/entitlement.js";
 import { forgetOldCodes } from "./codes.js";
-import { sendSignInCode, signInWithCode } from "./emailSignIn.js";
 import { saveSettings, settingsOf } from "./settings.js";
 import { SIGN_IN_DOOR, forgetOldSignIns } from "./signIns.js";
 import { listTimeZones } from "./timeZones.js";
 
 export async function accountRoutes(app) {
   const { services } = app;
+  const { sendSignInCode, signInWithCode } = services.emailSignIn;
   services.jobs.add("forget old codes", HOUR_MS, () =>
     forgetOldCodes(services),
   );

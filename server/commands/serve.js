@@ -1,8 +1,11 @@
 import { readConfig } from "../config.js";
+import { startDemo } from "../demo/index.js";
 import { startServer } from "../server.js";
 
-export default async function serve() {
-  const app = await startServer(readConfig(process.env));
+export default async function serve({ demo }) {
+  const app = await (demo
+    ? startDemo(process.env)
+    : startServer(readConfig(process.env)));
   const { jobs, print, config, mailer } = app.services;
   jobs.start();
   // npm passes Ctrl-C on, so the same signal often comes twice.
@@ -13,5 +16,10 @@ export default async function serve() {
     stream.on("error", () => {});
 
   print(`Webhook Inbox is ready. Open ${config.publicUrl}/app/`);
-  if (!mailer) print("Mail is not set up, so sign-in codes are printed here.");
+  if (demo)
+    print(
+      "This is a demo: any email and the code 000000 sign in. Nothing is kept.",
+    );
+  else if (!mailer)
+    print("Mail is not set up, so sign-in codes are printed here.");
 }

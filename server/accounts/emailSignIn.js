@@ -1,6 +1,7 @@
 import { CODE_LIFETIME_MS } from "@webhook-inbox/contract/limits";
+import { email as emailSchema } from "@webhook-inbox/contract/schemas/accounts";
 import { MINUTE_MS } from "@webhook-inbox/contract/time";
-import { refusal } from "../platform/errors.js";
+import { invalid, refusal } from "../platform/errors.js";
 import { forgetCodes, issueCode, redeemCode } from "./codes.js";
 import { startSignIn } from "./signIns.js";
 import { findOrCreateUser, normaliseEmail } from "./users.js";
@@ -10,6 +11,9 @@ const purposeFor = (email) => `sign in ${email}`;
 export async function sendSignInCode(services, typedEmail) {
   const { mailer, print, log } = services;
   const email = normaliseEmail(typedEmail);
+  // The route checked it with its invisible characters still in place.
+  if (!new RegExp(emailSchema.pattern).test(email))
+    throw invalid(`email must be ${emailSchema.description}.`, "email");
   const code = await issueCode(services, purposeFor(email));
   if (!mailer) {
     print(`Sign-in code for ${email}: ${code}`);

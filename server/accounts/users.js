@@ -1,10 +1,10 @@
 import { newId } from "../platform/ids.js";
 import { DEFAULT_QUIET_HOURS } from "../policy/quiet.js";
-import { cleanText } from "../policy/text.js";
+import { cleanAddress } from "../policy/text.js";
 import { knownTimeZone } from "../policy/wallClock.js";
 
 export function normaliseEmail(typed) {
-  return cleanText(typed).normalize().toLowerCase();
+  return cleanAddress(typed).normalize().toLowerCase();
 }
 
 export async function findOrCreateUser({ db, clock }, email, timeZone = "UTC") {

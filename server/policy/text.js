@@ -14,6 +14,11 @@ export function cleanText(text) {
     .trim();
 }
 
+/** Copying from a page, a chat or a contact brings invisible characters along. */
+export function cleanAddress(text) {
+  return cleanText(text.replace(/\p{Cf}/gu, ""));
+}
+
 /** False for text of only spaces and zero-width marks. */
 export function isVisible(text) {
   return /[^\s\p{Default_Ignorable_Code_Point}]/u.test(text);

@@ -4,7 +4,12 @@ import { normaliseEmail } from "../../accounts/users.js";
 import { invalid } from "../../platform/errors.js";
 import { createAddressPolicy } from "../../platform/outbound/addresses.js";
 import { OutboundError } from "../../platform/outbound/errors.js";
-import { cleanText, cutText, oneLine } from "../../policy/text.js";
+import {
+  cleanAddress,
+  cleanText,
+  cutText,
+  oneLine,
+} from "../../policy/text.js";
 import { isDevice } from "./state.js";
 
 const DEVICE_NAME_MAX_CHARS = 60;
@@ -67,8 +72,7 @@ function urlColumns({ secrets, config }, kind, address) {
 export function destinationColumns(services, owner, wanted) {
   if (isDevice(wanted)) return deviceColumns(services, wanted);
   const { kind, target = "" } = wanted;
-  // Copying from a page or a chat brings invisible characters along.
-  const address = cleanText(target.replace(/\p{Cf}/gu, ""));
+  const address = cleanAddress(target);
   const { pattern, maxLength } = addressOf[kind];
   if (address.length > maxLength || !new RegExp(pattern, "u").test(address))
     throw notAnAddress(kind);

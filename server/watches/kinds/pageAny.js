@@ -86,7 +86,7 @@ export const pageAny = {
     if (text === second.state.text) return second;
     if (text === null) return null;
     // No answer had exactly this text, so none may skip its parse.
-    const seen = { ...second.state.seen, fingerprint: null };
+    const seen = { ...second.state.seen, prints: null };
     return readingOf(text, { ...second.state, seen }, baseline);
   },
 

@@ -23,6 +23,18 @@ test("markup and whitespace alone are no change, even when every change is asked
   assert.deepEqual({ changed, message }, { changed: false, message: null });
 });
 
+test("text that only a class or a style reveals is a change", () => {
+  for (const attribute of [
+    'class="{hidden|note}"',
+    'style="{display:none|}"',
+  ]) {
+    const { message } = compareVersions(
+      `<p>Lamp<p title="a" ${attribute}>Sold out`,
+    );
+    assert.equal(message.title, "Added: Sold out");
+  }
+});
+
 test("the message leads with the changed words, and the diff marks them", () => {
   const { message, diff } = compareVersions(
     "<title>Fares</title><p>The fee is {2,99|3,99} EUR a trip.",

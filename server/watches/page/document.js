@@ -41,12 +41,8 @@ function forwardingAddress({ root, text, url }) {
   return target === url ? null : target;
 }
 
-/**
- * Gives `{page}`, or `{unreadable}`: a reading (`{error}` or `{follow}`) for a
- * kind to return as it is. A page that needs scripts also comes as `shell`,
- * since its metadata may still serve, and a wall comes with its `notice`.
- */
-export function readPage(response) {
+/** Gives `{parsed}`, an answer's tree and visible text, or `{unreadable}`. */
+export function parsePage(response) {
   const { status, url, headers } = response;
   if (status < 200 || status > 299) {
     const answer = `${status} ${STATUS_CODES[status] ?? ""}`.trim();
@@ -59,21 +55,25 @@ export function readPage(response) {
   const isPlain = PLAIN_TYPE.test(headers["content-type"]);
   const root = isPlain ? plainTextTree(source) : parseHtml(source);
   if (!root) return cannotRead("The page is nested too deeply to read.");
-
-  const first = (name) => findOne((node) => node.name === name, root.children);
   const blocks = textBlocks(root);
+  const text = blocks.map((block) => block.text).join("\n");
+  const isJson = isPlain && /^\s*[[{]/.test(source);
+  return { parsed: { url, root, blocks, text, isJson } };
+}
+
+/** The second half of readPage: tells a page from what may stand in for it. */
+export function vetPage({ isJson, ...parsed }) {
+  const { root, blocks } = parsed;
+  const first = (name) => findOne((node) => node.name === name, root.children);
   const page = {
-    url,
-    root,
-    blocks,
+    ...parsed,
     regions: regionsOf(blocks),
-    text: blocks.map((block) => block.text).join("\n"),
     title: oneLine(textContent(first("title") ?? [])),
     lang: first("html")?.attribs.lang ?? null,
   };
   const follow = forwardingAddress(page);
   if (follow) return { unreadable: { follow } };
-  const wall = !(isPlain && /^\s*[[{]/.test(source)) && findWall(page);
+  const wall = !isJson && findWall(page);
   if (wall) return { ...cannotRead(wall.error), notice: wall.notice };
   if (isShell(page)) {
     const error =
@@ -83,4 +83,14 @@ export function readPage(response) {
   return blocks.length > 0
     ? { page }
     : { ...cannotRead("The page has no text."), shell: page };
+}
+
+/**
+ * Gives `{page}`, or `{unreadable}`: a reading (`{error}` or `{follow}`) for a
+ * kind to return as it is. A page that needs scripts also comes as `shell`,
+ * since its metadata may still serve, and a wall comes with its `notice`.
+ */
+export function readPage(response) {
+  const { parsed, unreadable } = parsePage(response);
+  return parsed ? vetPage(parsed) : { unreadable };
 }

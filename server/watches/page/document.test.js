@@ -3,7 +3,7 @@ import { test } from "node:test";
 import fc from "fast-check";
 import { htmlAnswer } from "../../testing/pages.js";
 import { readPage } from "./document.js";
-import { fingerprintOf } from "./fingerprint.js";
+import { leanAnswer } from "./lean.js";
 
 const read = (html, options) => readPage(htmlAnswer(html, options));
 const MENU = `<nav>${"<a>A department of the shop</a>".repeat(80)}</nav>`;
@@ -107,24 +107,24 @@ test("a page that only forwards the browser is followed", () => {
   });
 });
 
-test("new scripts, addresses and tokens keep the fingerprint", () => {
+test("a lean answer has no scripts, addresses or tokens", () => {
   const [first, second] = ["a1", "b2"].map((token) =>
-    fingerprintOf(
+    leanAnswer(
       htmlAnswer(`<meta name="csrf" content="${token}"><script nonce="${token}">go("${token}")</script>
         <!-- ${token} --><a href="/?${token}" data-id="${token}">Home</a><input type="hidden" value="${token}">`),
     ),
   );
-  assert.equal(first, second);
+  assert.deepEqual(first, second);
 });
 
-test("pages with one fingerprint have one text", () => {
+test("a lean answer has the text of the whole one", () => {
   fc.assert(
     fc.property(tagSoup, tagSoup, (start, end) => {
-      const [first, second] = ["1", "2"].map((digit) =>
-        htmlAnswer(start + digit + end),
+      const whole = htmlAnswer(`${start}1${end}`);
+      assert.equal(
+        readPage(leanAnswer(whole)).page?.text,
+        readPage(whole).page?.text,
       );
-      if (fingerprintOf(first) !== fingerprintOf(second)) return;
-      assert.equal(readPage(first).page?.text, readPage(second).page?.text);
     }),
     { seed: 1, numRuns: 5000 },
   );

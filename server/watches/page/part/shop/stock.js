@@ -127,7 +127,7 @@ function isChoice(outline, line) {
   return lineage(elementAt(outline, line.start), 3).some((element) => {
     const range = rangeOf(outline, element);
     return leadsAway(element)
-      ? range.end >= line.end && !/btn|button/.test(element.attribs.class)
+      ? range.end >= line.end && !/btn|button/.test(markupWords(element))
       : sizeOf(range) <= STATEMENT_MAX_CHARS &&
           VARIANT_MARKUP.test(
             markupWords(element).replace(/(?:a|font|text|is) size/g, ""),

@@ -1,7 +1,7 @@
-import { EDGE, anyOf, literal } from "../patterns.js";
+import { EDGE, anyOf, literal, wordsOf } from "../patterns.js";
 
 const LOCALES = `en de fr es it pt nl pl cs sk sl hr hu ro sv da nb fi et tr el
-  ru uk bg id vi ja zh zh-Hant ko`.split(/\s+/);
+  ru uk bg ar he hi th id vi ja zh zh-Hant ko`.split(/\s+/);
 const UNITS = ["second", "minute", "hour", "day", "week", "month", "year"];
 // One count for each plural form that these languages have.
 const COUNTS = [1, 2, 3, 5, 21];
@@ -40,9 +40,10 @@ function pastPhrasesIn(locale, style) {
 const inEveryLocale = (list) =>
   LOCALES.flatMap((locale) => STYLES.flatMap((style) => list(locale, style)));
 
-const COUNT =
-  anyOf(String.raw`\d{1,4}, an?, one, a few, une?, quelques, eine[mr],
-  wenigen, una, unos, uma?, een`);
+const COUNT = String.raw`(?:\d{1,4}|${wordsOf(`an?, one, a few, une?, quelques, eine[mr], wenigen, una,
+  unos, uma?, een, en, ett?`)}['’]?)`;
+const ROUGHLY = `(?:${anyOf(`about, almost, over, less than(?= a ), environ, presque, plus de, etwa, fast,
+  más de, alrededor de, cerca de, circa, ongeveer, około, около`)} )?`;
 
 function pastPhrases() {
   const endings = new Map();
@@ -51,7 +52,8 @@ function pastPhrases() {
   }
   return [...endings]
     .map(
-      ([opening, list]) => longestFirst([opening]) + COUNT + longestFirst(list),
+      ([opening, list]) =>
+        longestFirst([opening]) + ROUGHLY + COUNT + longestFirst(list),
     )
     .join("|");
 }
@@ -60,10 +62,10 @@ const ENGLISH_UNIT = anyOf(`sec(?:ond)?s?, min(?:ute)?s?, h(?:ou)?rs?, days?,
   w(?:ee)?ks?, mo(?:nth)?s?, y(?:ea)?rs?, [smhdwy]`);
 
 /** Pattern source for "2 hours, ", "5m" */
-export const DURATION_PART = `${COUNT} ?${ENGLISH_UNIT}(?:,? and |,? |)`;
+export const DURATION_PART = `${COUNT} ?${ENGLISH_UNIT}(?:,? and |[,.]? |)`;
 
 /** Pattern source for "5 minutes ago", "il y a 6 jours", "3天前", but not "3日前まで" (until 3 days before). */
-export const TIME_AGO = `${EDGE}(?:(?:about |almost |less than (?=a ))?(?:${DURATION_PART}){1,6}ago|${pastPhrases()})${EDGE}(?![ぁ-ゖ]|까지)`;
+export const TIME_AGO = `${EDGE}(?:${ROUGHLY}(?:${DURATION_PART}){1,6}ago|${pastPhrases()})${EDGE}(?![ぁ-ゖ]|까지)`;
 
 const DATE_NAMES = new Set([...inEveryLocale(namesIn), "today", "yesterday"]);
 
@@ -77,7 +79,7 @@ const LINK = anyOf(
   "is, at, on, of, the, à, le, um, am, den, de, el, a las, alle, om, às, в",
 );
 const NAME = "([a-zà-ӿ-]{3,15})";
-const CLOCK = String.raw`\d\d?(?:[:h]\d\d(?::\d\d(?:\.\d{1,9})?)?|(?= ?[ap]\.?m\b)|\.\d\d(?= uhr))(?:z|\+\d\d:?\d\d)?(?: ?\(?${ZONE}\b\)?){0,2}`;
+const CLOCK = String.raw`\d\d?(?:[:h]\d\d(?::\d\d(?:\.\d{1,9})?)?|(?= ?[ap]\.?m\b)|\.\d\d(?= uhr))(?:z|\+\d\d:?\d\d)?(?: ?\(?${ZONE}\b(?:(?<=\.m)\.)?\)?){0,2}`;
 const DAY = String.raw`\d{1,4}[-/.年] ?\d\d?[-/.月] ?\d{1,4}[t日]?|\d\d?(?:st|nd|rd|th|er|\.)? (?:de |of )?${NAME}\.?(?:,? (?:de )?\d{4})?|${NAME}\.?(?: {1,2}\d\d?(?:st|nd|rd|th)?(?![:./-]?\d)(?:,? \d{4})?)?`;
 const MOMENT_PART = new RegExp(
   `([ :：,|–-]{0,4}(?:${LINK}:? ){0,2})(?:(${CLOCK})|${DAY}|(?<=:\\d\\d:\\d\\d(?: [a-z]{3,4})? )20\\d\\d\\b)`,

@@ -5,7 +5,7 @@ const LABEL_LINE_MAX_CHARS = 140;
 const COUNT = String.raw`(?<![\d$€£¥]|\d[.,])(?:\d{1,3}(?:[.,]\d)?[km万]|\d{1,3}(?:[,. ]\d{3}){1,3}|\d{1,12})(?![.,]?\d)\+?`;
 const TALLIED = `${anyOf(`(?:page ?)?views?, visits, visitors?, hits, reads, likes?, comments?,
   repl(?:y|ies), followers?, subscribers?, retweets?, reactions?, upvotes?, reviews?, ratings,
-  downloads, forks, watchers, vues?, visites, visiteurs, commentaires?, abonnés, avis, j.aime,
+  downloads, forks, watch(?:ers|ing), vues?, visites, visiteurs, commentaires?, abonnés, avis, j.aime,
   aufrufe, besucher, zugriffe, kommentare?, bewertung(?:en)?, visitas, vistas, comentarios?,
   seguidores, opiniones, reseñas, visualizzazioni, commenti, recensioni, visualizações,
   comentários, weergaven, reacties, wyświetle(?:ń|nia), komentarz[ey]?, opinii, visningar,
@@ -17,10 +17,14 @@ const PEOPLE =
   utilisateurs, clients, personen, nutzern?, benutzer, besucher, kunden, personas, usuarios,
   clientes, utenti, persone, clienti, человека?, пользователей`);
 const ARE_DOING =
-  anyOf(`online, viewing, watching, looking at, viewed, bought, en ligne,
+  anyOf(`online, viewing, watching, looking at, viewed, bought, liked? this, this in their (?:cart|basket|bag),
+  en ligne,
   regardent, sehen sich, en línea, están viendo, онлайн, смотрят`);
 const BOASTS = wordsOf(
   `(?:trusted|used|loved|chosen) by, join, rejoignez, únete a, vertrauen`,
+);
+const REACTION = anyOf(
+  "likes?, comments?, replies, helpful, seen by, star, fork, 👍, ❤️?",
 );
 const ADJECTIVE = "(?:[a-z]{3,12} )?";
 
@@ -28,11 +32,11 @@ const ADJECTIVE = "(?:[a-z]{3,12} )?";
 const ALLOWANCE =
   finderOf(`up to, per, an? (?:day|month|year), monthly, daily, month, mo,
   max(?:imum)?, minimum, limit(?:ed|s)?, includ(?:es?|ed|ing), allow(?:s|ed)?, at least,
-  only, first, requires?, must, may(?! \\d), free, jusqu.à, par mois, bis zu, pro, hasta`);
+  only, first, plan, requires?, must, may(?! \\d), free, jusqu.à, par mois, bis zu, pro, hasta`);
 // Sites count their visitors in hundreds. A few are people at a place.
 const FEW_VISITORS =
-  /(?<![\d.,] ?)\d\d? (?:visit|besucher)|(?:visit|besucher)\w*[ :|(]{1,4}\d\d?(?![., ]?\d|[km])/i;
-const ROUND = /(?:00|0k|^\dm)$/i;
+  /(?<![\d.,] ?)\d\d? (?:visit|besucher|hits,)|(?:visit|besucher)\w*[ :|(]{1,4}\d\d?(?![., ]?\d|[km])/i;
+const ROUND = /(?:[05]00|^\d00|0k|^\dm)$/i;
 const SENTENCE = /(?:\p{L}{2} \p{L}.*){2}[.!]$/u;
 const FEEDBACK =
   finderOf(`found (?:this|it)(?: \\w+)? (?:helpful|useful), trouvée?s? .{0,20}utile,
@@ -57,10 +61,16 @@ export const COUNTER_RULES = [
     applies: isTally,
   },
   {
-    pattern: `(?:viewed|read|downloaded|shared|visited) (${COUNT}) times`,
+    pattern: `(?:viewed|read|accessed|downloaded|shared|visited) (${COUNT}) times`,
     applies: ({ around }) => !ALLOWANCE.test(around),
   },
-  { pattern: `visitor (?:number|no\\.|#) ?(${COUNT})` },
+  { pattern: `(?:visitor (?:number|no\\.|#)|you are visitor) ?(${COUNT})` },
+  { pattern: `^${REACTION} ?\\(?(${COUNT})\\)?$` },
+  {
+    pattern: `${EDGE}(no (?:comments|replies))(?: yet)?(?:$| [·•|])`,
+    needsNoDigit: true,
+  },
+  { pattern: `^(?![0-5](?:[.,]\\d\\d?)? )(${COUNT} stars)$` },
   { pattern: `(${COUNT} points?) by ` },
   { pattern: `(?:^|[·•] )(${COUNT} shares?)(?:$| [·•])`, applies: isTally },
   {
@@ -71,7 +81,8 @@ export const COUNTER_RULES = [
   { pattern: `(${COUNT}) (?:sold|bought) in (?:the )?(?:last|past)` },
   {
     pattern: `${BOASTS} \\D{0,20}(${COUNT}(?: million)?) ${ADJECTIVE}${PEOPLE}`,
-    applies: ({ around }) => !/up to/i.test(around),
+    applies: ({ span, around }) =>
+      !/^\d\d?$/.test(span) && !/up to/i.test(around),
   },
   { pattern: `(${COUNT}) (?:happy|satisfied|zufriedene) ${PEOPLE}` },
   {

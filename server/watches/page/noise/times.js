@@ -4,15 +4,17 @@ import { DURATION_PART, TIME_AGO, momentAt } from "./calendar.js";
 const RECENTLY =
   wordsOf(`just now, moments ago, today, yesterday, last (?:week|month|year),
   à l.instant, aujourd.hui, hier, gerade eben, heute, gestern, hoy, ayer, oggi, ieri,
-  hoje, ontem, vandaag, gisteren, dzisiaj, wczoraj, только что, сегодня, вчера, 刚刚, 昨天`);
+  hoje, ontem, vandaag, gisteren, dzisiaj, wczoraj, только что, (?:минуту|час|день|неделю|месяц|год) назад,
+  (?:minutę|godzinę|tydzień|miesiąc|rok) temu, сегодня, вчера, 刚刚, 昨天`);
 const BYLINE_MAX_CHARS = 140;
 // In a paragraph, someone wrote "today", and it does not change by itself.
-const DAY_IN_PROSE = new RegExp(`^${RECENTLY}$`);
+const DAY_IN_PROSE = new RegExp(`^${RECENTLY}$|\\d\\d years ago$`);
 const SETS_A_LIMIT = /(?:than|least|most|to|als|mindestens|en az) $/i;
 
 // These labels say when the page was made, so a date alone is noise too.
 const NOW =
-  wordsOf(`(?:current|server|local|system) (?:date and time|time|date), today is,
+  wordsOf(`(?:current|server|local|system) (?:date and time|time|date)(?: in [a-z ]{3,25}(?=:| is))?,
+  today is,
   today.s date(?: is)?, (?:the )?time (?:now is|is now|now), it is (?:now|currently),
   generated, rendered, cached, last (?:checked|refreshed|polled),
   generiert, aktuelle (?:uhr)?zeit, serverzeit, générée?, nous sommes,
@@ -20,19 +22,22 @@ const NOW =
 // These also date a document, so they need a time of day.
 const FRESHNESS =
   wordsOf(`as (?:of|at), updated?, refreshed, checked, last (?:check|sync|modified),
-  synced, timestamp, retrieved, accessed, printed, abgerufen,
+  synced, timestamp, retrieved, accessed, printed, correct(?: as)? (?:at|of), page loaded, abgerufen,
   stand, aktualisiert, aktualisierung, mise? à jour, actualisée?,
-  actualizad[oa], actualización, aggiornat[oa], aggiornamento, atualizad[oa], bijgewerkt,
+  actualizad[oa], actualización, aggiornat[oa], aggiornamento, atualizad[oa], atualização,
+  bijgewerkt, обновление,
   aktualizacja, stan na, uppdaterad, обновлено, по состоянию на, 更新时间, 更新時間, 更新`);
 const ANNOUNCES =
   finderOf(`will, shall, effective, takes? effect, next, deadline, scheduled,
-  (?:closed?|closes|opens?|cancell?ed|suspended|valid|applies|available) as, must,
+  (?:closed?|closes|opens?|cancell?ed|suspended|valid|applies|available|changes?) as, must,
+  (?:time|hours|schedule) updated, check-(?:in|out), departure, arrival,
   nächste, prochaine, próxima`);
 
-const TICKING = String.raw`(?:(?:${DURATION_PART})?\d\d?:\d\d:\d\d|(?=\d)(?:${DURATION_PART}){2,6})`;
+const TICKING = String.raw`(?:(?:${DURATION_PART})?\d\d?:\d\d:\d\d|(?=\d)(?:${DURATION_PART}){2,6}|\d{1,3} seconds)`;
 const ENDS_IN =
   wordsOf(`(?:ends|expires|starts|closes|refresh(?:es|ing)?) in, order within,
   time (?:left|remaining), endet in, termine dans, termina en, uptime, up for`);
+const LETTERED_CLAUSE = /^\(c\) \d{4} (?!by )[a-z]+ /;
 const YEAR = String.raw`(?:19|20)\d\d`;
 const YEARS = `${EDGE}${YEAR}(?: ?[-–—] ?(?:${YEAR}|\\d\\d))?${EDGE}`;
 
@@ -63,8 +68,13 @@ export const TIME_RULES = [
   { reason: "Countdown", pattern: `${ENDS_IN}:? (${TICKING})` },
   { reason: "Countdown", pattern: `${EDGE}(${TICKING}) ?(?:left|remaining)` },
   {
+    reason: "Countdown",
+    pattern: String.raw`^(\d{1,3} ?days?[ ,:]{0,3}\d\d? ?h[a-z]{1,4}[ ,:]{0,3}\d\d? ?min[a-z]{0,4}[ ,:]{0,3}\d\d? ?sec[a-z]{0,4})$`,
+  },
+  {
     reason: "Copyright year",
-    pattern: String.raw`(?:(?:©|copyright(?= ©)|^copyright(?! act| law))[^\d.]{0,40}\.? ?|copyright (?:\(c\) )?|\(c\) ?)(${YEARS})`,
+    pattern: String.raw`(?:(?:[©Ⓒ]|copyright(?= ©)|^copyright(?! act| law))[^\d.]{0,40}\.? ?|copyright (?:\(c\) )?|\(c\) ?)(${YEARS})`,
+    applies: ({ around }) => !LETTERED_CLAUSE.test(around),
   },
   {
     reason: "Copyright year",

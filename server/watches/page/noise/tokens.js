@@ -1,7 +1,7 @@
 import { EDGE, finderOf, wordsOf } from "../patterns.js";
 
 const LABEL =
-  wordsOf(`(?:request|session|trace|ray|correlation|visitor|consent|client|instance|debug)[ _-]?id,
+  wordsOf(`(?:request|session|trace|ray|correlation|visitor|consent|client|instance|page|debug)[ _-]?id,
   (?:csrf|xsrf)(?:[ _-]token)?, nonce, served (?:by|from), your ip(?: address)?(?: is)?,
   votre (?:adresse )?ip, ihre ip(?:-adresse)?`);
 const LOOSE_LABEL = wordsOf(
@@ -13,7 +13,8 @@ const SCRAMBLED = /\d[a-z]+\d|[a-z]\d+[a-z]/i;
 // Someone may be watching for exactly these.
 const PUBLISHED =
   finderOf(`sha-?\\d*(?:sum)?, md5, checksum, digest, hash, fingerprint, commit,
-  key, address, wallet, iban, account, code, coupon, voucher, serial, version, tracking, model`);
+  key, address, wallet, iban, account, code, coupon, voucher, serial, version, tracking, model,
+  latest, order, booking, case`);
 
 const looksRandom = ({ span, lead }) =>
   SCRAMBLED.test(span) && !PUBLISHED.test(lead);
@@ -37,6 +38,8 @@ export const TOKEN_RULES = [
       applies: looksRandom,
     },
     { pattern: String.raw`^${MACHINE}:? ([a-z][a-z-]{1,30}\d[\w-]{0,30})$` },
+    // The sum that a form asks of its sender.
+    { pattern: String.raw`(?:^|what is )(\d\d? ?\+ ?\d\d?) ?[=?]$` },
   ].map((rule) => ({ ...rule, reason: "Token" })),
   {
     reason: "Build number",
@@ -44,7 +47,11 @@ export const TOKEN_RULES = [
   },
   {
     reason: "Render time",
-    pattern: String.raw`${wordsOf(`(?:generated|rendered|page (?:loaded|created|served|processed)|executed) in,
+    pattern: String.raw`results \((\d{1,3}[.,]\d{1,6} seconds)\)`,
+  },
+  {
+    reason: "Render time",
+    pattern: String.raw`${wordsOf(`(?:generated|rendered|page (?:loaded|created|served|processed)|executed|(?<=\\d )queries) in, page took,
       (?:load|render|generation|execution) time, générée? en, generiert in, generad[oa] en`)}:? (\d[\d.,]{0,20} ?(?:ms|s|se[ckg][a-z]{0,6})${EDGE}(?:\D{1,10}\d{1,5} queries)?)`,
   },
 ];

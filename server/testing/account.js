@@ -3,6 +3,7 @@ import { signIn } from "./client.js";
 import { startTestServer } from "./server.js";
 import { startSite } from "./site.js";
 import { startSmtp } from "./smtp.js";
+import { readTables } from "./storage.js";
 import { addWatch, pageWith } from "./watches.js";
 
 async function furnish(server, site, owner) {
@@ -29,14 +30,11 @@ async function furnish(server, site, owner) {
   return { owner, passkey, destination, source, card, digest, watch, check };
 }
 
-/** Every row of every table, as sorted JSON by table name. */
-async function readTables(db) {
-  const names = await (db.client.dialect === "postgresql"
-    ? db("pg_tables").where({ schemaname: "public" }).pluck("tablename")
-    : db("sqlite_master").where({ type: "table" }).pluck("name"));
-  const tables = {};
-  for (const name of names)
-    tables[name] = (await db(name)).map((row) => JSON.stringify(row)).sort();
+/** In a form that can be compared, since a database gives rows in any order. */
+async function readSortedTables(db) {
+  const tables = await readTables(db);
+  for (const [name, rows] of Object.entries(tables))
+    tables[name] = rows.map((row) => JSON.stringify(row)).sort();
   return tables;
 }
 
@@ -53,6 +51,6 @@ export async function startForFullAccounts(t) {
     signInAs,
     addFullAccount: async (email) =>
       furnish(server, site, await signInAs(email, "watch")),
-    readTables: () => readTables(server.services.db),
+    readTables: () => readSortedTables(server.services.db),
   };
 }

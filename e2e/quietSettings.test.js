@@ -36,7 +36,7 @@ test("a weekday gets other hours or none, and can go back to the usual", async (
   await press("quiet-day-save");
   await sees("quiet-day-fri", "23:30 – 10:00");
   await pick("quiet-day-sat", "none", "quiet-day");
-  await sees("quiet-day-sat", "No quiet hours");
+  await sees("quiet-day-sat", "None start this day");
   assert.deepEqual((await saved()).quietHours.days, {
     fri: { start: "23:30", end: "10:00" },
     sat: null,

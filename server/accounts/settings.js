@@ -5,12 +5,12 @@ import { invalid } from "../platform/errors.js";
 import { quietState } from "../policy/quiet.js";
 import { knownTimeZone } from "../policy/wallClock.js";
 
-export function settingsOf({ timeZone, quietHours, quietUntil, awakeUntil }) {
+export function settingsOf({ timeZone, quietHours, quietUntil, quietEndedAt }) {
   return {
     timeZone,
     quietHours: JSON.parse(quietHours),
     quietUntil,
-    awakeUntil,
+    quietEndedAt,
   };
 }
 
@@ -86,7 +86,7 @@ export function saveSettings(services, userId, wanted) {
       timeZone,
       quietHours: JSON.stringify(quietHours),
       // "End quiet early" was said of the old schedule.
-      awakeUntil: sameSchedule ? before.awakeUntil : null,
+      quietEndedAt: sameSchedule ? before.quietEndedAt : null,
     };
   });
 }

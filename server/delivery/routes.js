@@ -1,3 +1,4 @@
+import { DEVICE_KINDS } from "@webhook-inbox/contract/enums";
 import { MINUTE_MS, SECOND_MS } from "@webhook-inbox/contract/time";
 import { CHANNELS } from "./channels/index.js";
 import { createCourier } from "./courier.js";
@@ -24,8 +25,12 @@ export async function deliveryRoutes(app) {
   }
   push.onReachable(createDispatcher(services, settle));
   jobs.add("wake devices", SECOND_MS, () => wakeDueDevices(services));
+  // Other kinds end with their fourth attempt, however long quiet keeps it back.
   jobs.add("expire deliveries", 10 * MINUTE_MS, () =>
-    expireOverdue(services, db("destinations").select("id")),
+    expireOverdue(
+      services,
+      db("destinations").whereIn("kind", DEVICE_KINDS).select("id"),
+    ),
   );
 
   await app.register(destinationRoutes);

@@ -1,5 +1,9 @@
-/** The latest delivery to each destination of a card, a digest or both. */
-export async function deliveryStatuses(db, { notificationId, digestId }) {
+/** The latest that `counts` of each destination's deliveries of a card, a digest or both. */
+export async function deliveryStatuses(
+  db,
+  { notificationId, digestId },
+  counts = () => true,
+) {
   const rows = await db("deliveries")
     .join("destinations", "destinations.id", "destinationId")
     .where((subject) => {
@@ -17,5 +21,9 @@ export async function deliveryStatuses(db, { notificationId, digestId }) {
       "attempts",
       "error",
     );
-  return [...new Map(rows.map((row) => [row.destinationId, row])).values()];
+  return [
+    ...new Map(
+      rows.filter(counts).map((row) => [row.destinationId, row]),
+    ).values(),
+  ];
 }

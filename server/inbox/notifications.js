@@ -1,12 +1,11 @@
 import { EVENTS } from "@webhook-inbox/contract/events";
 import { COUNT_CAP, OCCURRENCES_KEPT } from "@webhook-inbox/contract/limits";
 import { quietStateOf } from "../accounts/settings.js";
-import { deliveryStatuses } from "../delivery/statuses.js";
 import { toIso } from "../platform/clock.js";
 import { readPage } from "../platform/database/pages.js";
 import { countRows } from "../platform/database/rows.js";
 import { orNotFound } from "../platform/errors.js";
-import { findDigest } from "./digests/read.js";
+import { cardDeliveries, findDigest } from "./digests/read.js";
 import { presentCard } from "./present.js";
 
 export function listCards(
@@ -57,7 +56,7 @@ export async function readCard({ db, clock }, owner, id) {
         : null,
     digest: digestId && (await findDigest(db, owner.id, digestId)),
     occurrences: await occurrencesOf(db, card),
-    deliveries: await deliveryStatuses(db, { notificationId: id, digestId }),
+    deliveries: await cardDeliveries(db, card),
   };
 }
 

@@ -33,7 +33,8 @@ function* stretches(settings, now) {
   let open =
     settings.quietUntil > now ? { start: now, end: settings.quietUntil } : null;
   for (const period of scheduledPeriods(settings, now)) {
-    if (period.end <= settings.awakeUntil) continue;
+    // Ending early gives up only what had begun: a nap, but not the night after.
+    if (period.start <= settings.quietEndedAt) continue;
     if (open && period.start <= open.end) {
       open.end = Math.max(open.end, period.end);
     } else {
@@ -54,19 +55,6 @@ export function quietState(settings, now) {
     next: active ? second : first,
     allowCritical: settings.quietHours.allowCritical,
   };
-}
-
-/**
- * The settings that end quiet at `now`. Only periods that have begun are given
- * up: ending a nap that would have run into the night keeps the night.
- */
-export function endedEarly(settings, now) {
-  let { awakeUntil } = settings;
-  for (const { start, end } of scheduledPeriods(settings, now)) {
-    if (start > now) break;
-    awakeUntil = Math.max(awakeUntil, end);
-  }
-  return { quietUntil: null, awakeUntil };
 }
 
 /** What "until morning" means: the end of tonight's quiet hours, else 07:00. */

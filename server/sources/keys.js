@@ -6,7 +6,7 @@ const PREFIX_CHARS = 8;
 // Old keys are remembered so that their use shows in the source's activity.
 const OLD_KEYS_KEPT = 5;
 
-const hashKey = (key) => hash("sha256", key, "base64url");
+export const hashKey = (key) => hash("sha256", key, "base64url");
 
 export async function addKey(trx, sourceId) {
   const key = randomBytes(20).toString("hex");

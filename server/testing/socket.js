@@ -42,6 +42,7 @@ export async function openSocket(t, server) {
     all,
     /** The data of the first message of this type that `next` has not yet given. */
     next,
+    roundTrip,
     /** With a test server: waits until all that is due has come, and its acks are stored. */
     async settle() {
       await server.runJobs();

@@ -3,6 +3,8 @@ import { toIso } from "../../platform/clock.js";
 import { readPage } from "../../platform/database/pages.js";
 import { orNotFound } from "../../platform/errors.js";
 import { digestTitle } from "../../policy/digest.js";
+import { heldReachFor } from "../../policy/merge.js";
+import { reachesKind } from "../../policy/reach.js";
 
 // Bounds an answer. GET /notifications?digestId= pages through any number.
 const NAMED_CARDS_MAX = 5000;
@@ -51,4 +53,16 @@ export async function listDigests({ db }, userId, paging) {
       page.items.map((digest) => withContents(db, digest)),
     ),
   };
+}
+
+/** A card's own deliveries, and those of its digest that told of it. */
+export async function cardDeliveries(db, { id: notificationId, digestId }) {
+  const subject = { notificationId, digestId };
+  const listing = digestId && (await db("digestCards").where(subject).first());
+  if (!listing) return deliveryStatuses(db, { notificationId });
+  const heldFor = JSON.parse(listing.heldFor);
+  const toldOfIt = (delivery) =>
+    !delivery.digestId ||
+    reachesKind(heldReachFor(heldFor, delivery.destinationId), delivery.kind);
+  return deliveryStatuses(db, subject, toldOfIt);
 }

@@ -14,10 +14,11 @@ const digestRow = ({ digest, staysOpen }) => ({
 });
 
 const cardRows = ({ digest, unread }) =>
-  unread.map(({ id, critical, position }) => ({
+  unread.map(({ id, critical, position, heldFor }) => ({
     digestId: digest.id,
     notificationId: id,
     place: position + (critical ? CRITICAL_LEAD : 0),
+    heldFor: JSON.stringify(heldFor),
   }));
 
 async function markReleased(trx, cards, columns) {

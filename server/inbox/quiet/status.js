@@ -3,7 +3,7 @@ import { MINUTE_MS } from "@webhook-inbox/contract/time";
 import { changeQuiet, settingsOf } from "../../accounts/settings.js";
 import { toIso } from "../../platform/clock.js";
 import { invalid } from "../../platform/errors.js";
-import { endedEarly, nextMorning, quietState } from "../../policy/quiet.js";
+import { nextMorning, quietState } from "../../policy/quiet.js";
 import { utcOffsetMin } from "../../policy/wallClock.js";
 import { countUnread } from "../notifications.js";
 
@@ -32,7 +32,8 @@ export function startQuiet(services, userId, { minutes, until }) {
 }
 
 export function endQuiet(services, userId) {
-  return changeQuiet(services, userId, (user) =>
-    endedEarly(settingsOf(user), services.clock.now()),
-  );
+  return changeQuiet(services, userId, () => ({
+    quietUntil: null,
+    quietEndedAt: services.clock.now(),
+  }));
 }

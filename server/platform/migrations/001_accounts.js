@@ -14,9 +14,9 @@ export async function up(db) {
     table.boolean("paywallDue").notNullable().defaultTo(false);
     table.text("timeZone").notNullable();
     table.text("quietHours").notNullable();
-    // "Be quiet now" and "end quiet early" overrule the schedule until these.
+    // "Be quiet now" and "end quiet early" overrule the schedule.
     table.bigint("quietUntil");
-    table.bigint("awakeUntil");
+    table.bigint("quietEndedAt");
     // When to look at the user's held cards next; null while none are held.
     table.bigint("releaseAt").index();
   });

@@ -74,9 +74,11 @@ export async function up(db) {
 
   await db.schema.createTable("digestCards", (table) => {
     belongsTo(table, "digestId", "digests").notNullable();
-    belongsTo(table, "notificationId", "notifications").notNullable().index();
+    belongsTo(table, "notificationId", "notifications").notNullable();
     // The digest's order, which later repeats of its cards leave as it is.
     table.bigint("place").notNullable();
-    table.primary(["digestId", "place", "notificationId"]);
+    table.text("heldFor").notNullable();
+    table.primary(["notificationId", "digestId"]);
+    table.index(["digestId", "place"]);
   });
 }

@@ -20,7 +20,7 @@ export default function DayRow({ day, quietHours }) {
   const hours = hoursOn(quietHours, day);
   const differs = day in days;
   const name = formatWeekday(day);
-  const summary = hours ? t("quiet.range", hours) : t("quiet.week.none");
+  const summary = hours ? t("quiet.range", hours) : t("quiet.week.noneStart");
 
   function save(chosen) {
     const isUsual = chosen?.start === start && chosen.end === end;

@@ -4,6 +4,7 @@ import { SELLS } from "./wording.js";
 const NAMES_MAX_CHARS = 300;
 const TEASER_MAX_CHARS = 200;
 const MENU_MIN_LINKS = 3;
+const SITE_FOOTER_MIN_LINKS = 10;
 
 // Each finder reads an element's id, role, label and classes, split into words.
 const CONSENT_TOOL =
@@ -25,7 +26,9 @@ const EXTRAS = finderOf("newsletter, trending, related, recommendations");
 const PROMOTION = finderOf("promo(?:tions?|s)?(?! (?:price|code))");
 const NOTICE = finderOf("alerts?, notice, warning, emergency, status");
 const NAVIGATION = finderOf("nav, navbar, navigation, breadcrumbs?");
-const SIDE = finderOf("(?:mega|sub|main)?menu, sidebar");
+const SIDE = finderOf(
+  "(?:mega|sub|main)?menu, sidebar, top banner, announcement bar",
+);
 const TOP_BAR = finderOf("navbar, breadcrumbs?");
 const FOOTER =
   /(?<!(?:card|panel|modal|post|entry|article|item|product|table|box|section) )footer/;
@@ -119,6 +122,8 @@ export function claimOf(element, holds, outer) {
   const insert = names && insertClaim(names, element, holds, outer);
   if (insert) return insert;
   if (landmark === "menu") return landmark;
+  if (name === "footer" && holds.links >= SITE_FOOTER_MIN_LINKS)
+    return "margin";
   if (outer === "main")
     return names && NAVIGATION.test(names) && isLinkList(holds) ? "menu" : null;
   if (name === "article" && outer === "page") return "main";

@@ -9,7 +9,7 @@ import {
   textOf,
   withNoiseOf,
 } from "./lines.js";
-import { isGarbled } from "./noise/garbled.js";
+import { isEmailMasked, isGarbled } from "./noise/garbled.js";
 import { isShuffledList, matchLines, movedLines } from "./noise/order.js";
 import { REORDERED, RESTYLED, ignoredReport } from "./noise/report.js";
 
@@ -60,6 +60,7 @@ function reasonToIgnore(edit, { ignores = [] }) {
   const texts = [removed, added].map(textOf);
   if (isShuffledList(...texts)) return REORDERED;
   if (isGarbled(...texts)) return "Garbled characters";
+  if (isEmailMasked(...texts)) return "Masked email address";
   const rule = ruleCovering(edit, ignores);
   return rule && `Your rule: ${rule.label}`;
 }

@@ -1,28 +1,39 @@
 import { storedLine } from "./lines.js";
 import { isContent } from "./regions.js";
-import { AVAILABILITY, SELLS, WARNS } from "./wording.js";
+import { AVAILABILITY, LOADING, SELLS, WARNS } from "./wording.js";
 
 const CAPTION_MAX_CHARS = 60;
 const CELL_MAX_CHARS = 200;
 
 const MASTHEAD_DATE =
   /^\p{L}{3,12},? (?:\d\d?\.? \p{L}{3,12}|\p{L}{3,12} \d\d?),? \d{4}$|^\d\d?:\d\d:\d\d$/u;
+const SITE_VERSION = /^(?:version|build|v)[ :]{0,2}\d[\d.]{2,30}$/i;
+const STRAY_MARK = /^[;>|·•]$/;
 // As in "Compare 4.054.475 products": thousands of something that is not money.
 const BOAST =
   /(?<![\d.,]|\p{Sc} ?)[1-9]\d{0,2}(?:[.,]\d{3}){1,3}\+? (?!euro|dollar|pound|kron)\p{Ll}{4}/u;
 
 function marginZoneOf({ text, element }, isFooter) {
   const isFurniture =
-    element.name === "button" || MASTHEAD_DATE.test(text) || BOAST.test(text);
+    element.name === "button" ||
+    MASTHEAD_DATE.test(text) ||
+    BOAST.test(text) ||
+    (isFooter && SITE_VERSION.test(text));
   // A sentence at the top may be a notice. At the foot it is the site's blurb.
   const mayInform =
     /[\d:]/.test(text) || (!isFooter && text.length > CAPTION_MAX_CHARS);
   return mayInform && !isFurniture ? null : "margin";
 }
 
+// In a table, a mark is a value, and a ship may be "Loading".
+const isFiller = ({ text, element }) =>
+  element.name !== "td" &&
+  (STRAY_MARK.test(text) || (LOADING.test(text) && /(?:\.\.|…)$/.test(text)));
+
 /** Around the content, links and captions are set aside, but facts and notices are not. */
 function zoneOf(block, region, isFooter) {
   const { text, links } = block;
+  if (isFiller(block)) return "filler";
   if (isContent(region)) return null;
   if (region !== "side" && region !== "margin") return region;
   if (AVAILABILITY.test(text)) return null;

@@ -8,6 +8,7 @@ export const ZONE_REASONS = {
   margin: "Header or footer",
   promotion: "Promotion",
   cookies: "Cookie dialog",
+  filler: "Placeholder or stray mark",
 };
 const HEADING = "heading";
 const MARK = new RegExp(

@@ -26,6 +26,8 @@ const OUTSIDE = {
   "a product launch above <main>": `<div>{|Meet Studio, our new editor. Try it now.}</div>${MAIN}`,
   "the blurb in the footer": `${MAIN}<footer><p>We have helped readers of all ages to {find|discover} their next favourite book.</p></footer>`,
   "a footer known by its class and links": `${CONTENT}<div class="home_footer"><p>{Learn|Explore}</p><a>Jobs</a><a>Help</a><a>Press</a></div>`,
+  "the site's version in the footer": `${MAIN}<footer>Version 18.7.{10|11}</footer>`,
+  "the site's footer inside <main>": `<main>${CONTENT}<footer>${"<a>Help</a>".repeat(9)}<a>{Jobs|Careers}</a></footer></main>`,
   "navigation inside <main>": `<main><div id="navigation"><a>Maps</a><a>Film</a><a>{Art|Music}</a></div>${CONTENT}</main>`,
   "a rotating testimonial": `<main>${CONTENT}<div class="testimonial">{Great|Superb} staff</div></main>`,
 };

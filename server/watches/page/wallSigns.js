@@ -56,7 +56,7 @@ export const WALL_SIGNS = [
     ein fehler (?:ist )?aufgetreten, página no encontrada, ha ocurrido un error, algo salió mal,
     pagina non trovata, si è verificato un errore, página não encontrada, pagina niet gevonden,
     nie znaleziono strony, wystąpił błąd, страница не найдена, произошла ошибка, 页面不存在, ページが見つかりません,
-    error page, er is (?:iets misgegaan|een fout opgetreden), ocorreu um erro, något gick fel, noget gik galt, noe gikk galt,
+    error page, page is(?:n.t| not) available, er is (?:iets misgegaan|een fout opgetreden), ocorreu um erro, något gick fel, noget gik galt, noe gikk galt,
     jokin meni (?:pieleen|vikaan), došlo k chyb[ěe], hiba történt, a apărut o eroare, bir hata oluştu,
     παρουσιάστηκε (?:\\S+ )?σφάλμα, сталася помилка, 发生错误, エラーが発生, 오류가 발생`,
     `(?:wh)?oo+ps, oups, (?:server |database |runtime )?error, erreur, fehler, not found, 40[034], 50[0234],

@@ -3,6 +3,7 @@ import { cutText, oneLine } from "../../policy/text.js";
 import { finderOf } from "./patterns.js";
 import { isContent } from "./regions.js";
 import { BOT_CHECK, WALL_SIGNS } from "./wallSigns.js";
+import { LOADING } from "./wording.js";
 
 const NOTICE_MAX_CHARS = 1200;
 const TERSE_MAX_CHARS = 300;
@@ -14,8 +15,6 @@ const QUOTED_CHARS = 100;
 const ASKS_FOR_SCRIPTS =
   finderOf(`(?:enable|requires?|needs?|turn on|without|activer|activez|aktivieren?|activa|habilita) (?:\\S+ )?javascript,
   javascript (?:\\S+ ){0,3}(?:required|disabled|enabled|désactivé|aktivieren|deaktiviert)`);
-const LOADING =
-  /^(?:loading|please wait|redirecting|chargement|wird geladen|lädt|cargando|caricamento|carregando|загрузка|加载中)(?: \S+){0,2}[.…\s]*$/i;
 const ABOUT_THE_SITE = /site|\bpage|seite|sitio|página|try again/i;
 // Outages and maintenance are what a status page is watched for.
 const STATUS_PAGE = /(?<!http )\bstatus\b/i;

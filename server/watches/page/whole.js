@@ -7,20 +7,17 @@ import { textOf } from "./lines.js";
 import { lengthOf, ownBlocks, quoteNotice } from "./walls.js";
 
 const TITLE_CHARS = 200;
-const COLLAPSE = { fromChars: 3000, toChars: 300, toShare: 0.02 };
+const COLLAPSE = { fromChars: 3000, toChars: 300 };
 
 /**
  * A wall in words that no sign knows, or a frame whose content failed to load:
  * a long page became a few words, under another title or without its heading.
  */
 function hasCollapsed(before, now) {
-  if (!before || before.chars < COLLAPSE.fromChars) return false;
-  if (now.title !== before.title) return now.chars <= COLLAPSE.toChars;
-  return (
-    before.hasHeading &&
-    !now.hasHeading &&
-    now.ownChars <= COLLAPSE.toShare * before.ownChars
-  );
+  const shrank = (size) =>
+    before?.[size] >= COLLAPSE.fromChars && now[size] <= COLLAPSE.toChars;
+  if (now.title !== before?.title) return shrank("chars");
+  return before.hasHeading && !now.hasHeading && shrank("ownChars");
 }
 
 const digest = (data) => hash("sha1", data, "base64");

@@ -20,3 +20,6 @@ export const WARNS =
 export const AVAILABILITY =
   finderOf(`sold out, (?:in|out of) stock, add to (?:cart|basket|bag),
   (?:tickets?|seats?|passes) .{0,30}(?:on sale|available), (?:buy|get|book) tickets`);
+
+export const LOADING =
+  /^(?:loading|please wait|redirecting|chargement|wird geladen|lädt|cargando|caricamento|carregando|загрузка|加载中)(?: \S+){0,2}[.…\s]*$/i;

@@ -45,6 +45,9 @@ const COUNT = String.raw`(?:\d{1,4}|${wordsOf(`an?, one, a few, une?, quelques, 
 const ROUGHLY = `(?:${anyOf(`about, almost, over, less than(?= a ), environ, presque, plus de, etwa, fast,
   más de, alrededor de, cerca de, circa, ongeveer, około, около`)} )?`;
 
+// Spares a table of figures from trying every unit at every digit.
+const BEFORE_A_WORD = "(?= ?[^ -@|])";
+
 function pastPhrases() {
   const endings = new Map();
   for (const [opening, ending] of inEveryLocale(pastPhrasesIn)) {
@@ -53,7 +56,11 @@ function pastPhrases() {
   return [...endings]
     .map(
       ([opening, list]) =>
-        longestFirst([opening]) + ROUGHLY + COUNT + longestFirst(list),
+        longestFirst([opening]) +
+        ROUGHLY +
+        COUNT +
+        BEFORE_A_WORD +
+        longestFirst(list),
     )
     .join("|");
 }

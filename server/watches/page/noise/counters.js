@@ -71,6 +71,10 @@ export const COUNTER_RULES = [
     needsNoDigit: true,
   },
   { pattern: `^(?![0-5](?:[.,]\\d\\d?)? )(${COUNT} stars)$` },
+  {
+    pattern: `(?=[\\d.,]{3})(${COUNT}) ${ADJECTIVE}(?<=[a-z] )(?:reviews|ratings)`,
+    applies: isTally,
+  },
   { pattern: `(${COUNT} points?) by ` },
   { pattern: `(?:^|[·•] )(${COUNT} shares?)(?:$| [·•])`, applies: isTally },
   {

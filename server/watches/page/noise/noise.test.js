@@ -47,6 +47,7 @@ const NOISE = {
     "{1,199|1,200} views",
     "Helpful ({14|15})",
     "{1,204|1,210} stars",
+    "{1,758|1,914} student reviews",
     "Reviews ({12|13})",
     "<div>Visitors</div><div>{004211|004212}</div>",
     "<div>{4211|4212}</div><div>Followers</div>",
@@ -85,7 +86,12 @@ const NOISE = {
     "Closed on{ |<br>}Sundays",
     "Prix{:| :} 5 €",
   ],
+  "Masked email address": [
+    "Write to {desk@library.example|[email&#160;protected]}.",
+  ],
+  "Placeholder or stray mark": ["{Loading…|}", "{|;}"],
   "Garbled characters": [
+    "Press {“Go”|â\x80\x9cGoâ\x80\x9d}",
     "Books in {Español|EspaÃ±ol}",
     "The {café|caf\ufffd} is open",
   ],
@@ -114,6 +120,7 @@ const CHANGES = [
   "(c) {2000|2010} units or more",
   "{4.5|4.2} stars",
   "Join {3|5} teams",
+  "Write to {desk|loans}@library.example",
   "Ships in {3|5} days",
   "Items bought more than {30|14} days ago cannot be returned.",
   "{3|7}日前までキャンセル可能",

@@ -1,7 +1,7 @@
 import { EDGE, anyOf, literal, wordsOf } from "../patterns.js";
 
 const LOCALES = `en de fr es it pt nl pl cs sk sl hr hu ro sv da nb fi et tr el
-  ru uk bg ar he hi th id vi ja zh zh-Hant ko`.split(/\s+/);
+  ru uk bg he hi th id vi ja zh zh-Hant ko`.split(/\s+/);
 const UNITS = ["second", "minute", "hour", "day", "week", "month", "year"];
 // One count for each plural form that these languages have.
 const COUNTS = [1, 2, 3, 5, 21];
@@ -48,10 +48,14 @@ const ROUGHLY = `(?:${anyOf(`about, almost, over, less than(?= a ), environ, pre
 // Spares a table of figures from trying every unit at every digit.
 const BEFORE_A_WORD = "(?= ?[^ -@|])";
 
+const PAST_PHRASES = inEveryLocale(pastPhrasesIn).filter(
+  ([, ending]) => ending,
+);
+
 function pastPhrases() {
   const endings = new Map();
-  for (const [opening, ending] of inEveryLocale(pastPhrasesIn)) {
-    if (ending) endings.set(opening, [...(endings.get(opening) ?? []), ending]);
+  for (const [opening, ending] of PAST_PHRASES) {
+    endings.set(opening, [...(endings.get(opening) ?? []), ending]);
   }
   return [...endings]
     .map(
@@ -73,6 +77,18 @@ export const DURATION_PART = `${COUNT} ?${ENGLISH_UNIT}(?:,? and |[,.]? |)`;
 
 /** Pattern source for "5 minutes ago", "il y a 6 jours", "3天前", but not "3日前まで" (until 3 days before). */
 export const TIME_AGO = `${EDGE}(?:${ROUGHLY}(?:${DURATION_PART}){1,6}ago|${pastPhrases()})${EDGE}(?![ぁ-ゖ]|까지)`;
+
+/** Finds a word such as "ago" or "vor", which is far quicker than finding TIME_AGO. */
+export const PAST_WORD = new RegExp(
+  EDGE +
+    longestFirst(
+      PAST_PHRASES.map(
+        ([opening, ending]) => opening.trim() || ending.split(/\s/).at(-1),
+      ),
+    ) +
+    EDGE,
+  "i",
+);
 
 const DATE_NAMES = new Set([...inEveryLocale(namesIn), "today", "yesterday"]);
 

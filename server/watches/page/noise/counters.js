@@ -68,7 +68,7 @@ export const COUNTER_RULES = [
   { pattern: `^${REACTION} ?\\(?(${COUNT})\\)?$` },
   {
     pattern: `${EDGE}(no (?:comments|replies))(?: yet)?(?:$| [·•|])`,
-    needsNoDigit: true,
+    needs: /no /i,
   },
   { pattern: `^(?![0-5](?:[.,]\\d\\d?)? )(${COUNT} stars)$` },
   {

@@ -7,19 +7,20 @@ const LABEL_MAX_CHARS = 30;
 const VALUE_MAX_CHARS = 60;
 
 // A rule's pattern captures the span that is noise, or finds the label that its
-// `spanAfter` reads on from. `applies` may veto a span by its context.
+// `spanAfter` reads on from. `applies` may veto a span by its context. A rule is
+// tried only on lines that have what it `needs`: a digit, unless it says otherwise.
 const RULES = [...TOKEN_RULES, ...TIME_RULES, ...COUNTER_RULES].map((rule) => ({
   ...rule,
   pattern: new RegExp(rule.pattern, "dgi"),
 }));
-const WORD_RULES = RULES.filter((rule) => rule.needsNoDigit);
 
 const captureOf = ({ indices: [, [start, end]] }) => ({ start, end });
 
 function spansIn(line) {
   const spans = [];
-  const rules = /\d/.test(line) ? RULES : WORD_RULES;
-  for (const { pattern, spanAfter, reason, applies } of rules) {
+  const hasDigit = /\d/.test(line);
+  for (const { needs, pattern, spanAfter, reason, applies } of RULES) {
+    if (!(needs ? needs.test(line) : hasDigit)) continue;
     for (let match; (match = pattern.exec(line));) {
       const { start, end } =
         (spanAfter ? spanAfter(line, pattern.lastIndex) : captureOf(match)) ??

@@ -1,14 +1,14 @@
 import { EDGE, finderOf, wordsOf } from "../patterns.js";
-import { DURATION_PART, TIME_AGO, momentAt } from "./calendar.js";
+import { DURATION_PART, PAST_WORD, TIME_AGO, momentAt } from "./calendar.js";
 
 const RECENTLY =
   wordsOf(`just now, moments ago, today, yesterday, last (?:week|month|year),
   à l.instant, aujourd.hui, hier, gerade eben, heute, gestern, hoy, ayer, oggi, ieri,
   hoje, ontem, vandaag, gisteren, dzisiaj, wczoraj, только что, (?:минуту|час|день|неделю|месяц|год) назад,
   (?:minutę|godzinę|tydzień|miesiąc|rok) temu, сегодня, вчера, 刚刚, 昨天`);
+// In a paragraph, someone wrote "today" or "20 years ago", and it stays as written.
 const BYLINE_MAX_CHARS = 140;
-// In a paragraph, someone wrote "today", and it does not change by itself.
-const DAY_IN_PROSE = new RegExp(`^${RECENTLY}$|\\d\\d years ago$`);
+const DECADES_AGO = /\d\d years ago$/;
 const SETS_A_LIMIT = /(?:than|least|most|to|als|mindestens|en az) $/i;
 
 // These labels say when the page was made, so a date alone is noise too.
@@ -44,11 +44,17 @@ const YEARS = `${EDGE}${YEAR}(?: ?[-–—] ?(?:${YEAR}|\\d\\d))?${EDGE}`;
 export const TIME_RULES = [
   {
     reason: "Relative time",
-    needsNoDigit: true,
-    pattern: `(${TIME_AGO}|${RECENTLY})`,
+    needs: PAST_WORD,
+    pattern: `(${TIME_AGO})`,
     applies: ({ lead, span, line }) =>
       !SETS_A_LIMIT.test(lead) &&
-      (line.length <= BYLINE_MAX_CHARS || !DAY_IN_PROSE.test(span)),
+      (line.length <= BYLINE_MAX_CHARS || !DECADES_AGO.test(span)),
+  },
+  {
+    reason: "Relative time",
+    needs: new RegExp(`^.{1,${BYLINE_MAX_CHARS}}$`),
+    pattern: `(${RECENTLY})`,
+    applies: ({ lead }) => !SETS_A_LIMIT.test(lead),
   },
   {
     reason: "Clock",

@@ -36,7 +36,10 @@ export function deliverByEmail(services, destination, { id, content }) {
   const { publicUrl } = services.config;
   const isDigest = content.type === "digest";
   const paragraphs = isDigest
-    ? [digestText(content, DIGEST_MAX_CHARS, { withLinks: true })]
+    ? [
+        digestText(content, DIGEST_MAX_CHARS, { withLinks: true }),
+        `Open this digest: ${publicUrl}/app/digests/${content.id}`,
+      ]
     : [
         content.body || content.title,
         content.url,

@@ -147,6 +147,8 @@ test("a digest is one mail, grouped by source, critical first, in the owner's ti
     "Backups",
     "• Backup done ×2 (03:04)",
   ]);
+  const [{ id }] = await owner.all("/digests");
+  assert.ok(digest.text.includes(`${server.url}/app/digests/${id}`));
 });
 
 test("without SMTP_URL an email destination says that mail is not set up", async (t) => {

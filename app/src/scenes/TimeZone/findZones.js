@@ -1,17 +1,18 @@
 import { cityOf } from "~/i18n/quietTimes";
 
 const OFFSET = /^(?:utc|gmt)? ?([+-]) ?(\d\d?)(?::?(\d\d))?$/;
+const FILLER = ["standard", "daylight", "time"];
 
 const plain = (text) =>
   text
     .normalize("NFD")
-    .replace(/[\u0300-\u036f]/g, "")
+    .replace(/[\u0300-\u036f'’]/g, "")
     .toLowerCase()
     .trim();
 
 const wordsOf = (text) =>
   plain(text)
-    .split(/[\s/_(),.'’-]+/)
+    .split(/[\s/_(),.-]+/)
     .filter(Boolean);
 
 function atOffset(zones, [, sign, hours, minutes = 0]) {
@@ -24,7 +25,7 @@ export default function findZones(zones, search) {
   const offset = OFFSET.exec(plain(search));
   if (offset) return atOffset(zones, offset);
 
-  const typed = wordsOf(search);
+  const typed = wordsOf(search).filter((word) => !FILLER.includes(word));
   const isExact = ({ name, country }) =>
     [cityOf(name), country ?? name].some(
       (place) => wordsOf(place).join() === typed.join(),

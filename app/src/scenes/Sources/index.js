@@ -1,11 +1,9 @@
-import { FlashList } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import Button from "~/components/Button";
 import EmptyState from "~/components/EmptyState";
-import usePageScroll from "~/components/usePageScroll";
-import WhenReady from "~/components/WhenReady";
+import PagedList from "~/components/PagedList";
 import useCanEdit from "~/hooks/useCanEdit";
 import useServerList from "~/hooks/useServerList";
 import { SOURCE_EVENTS } from "~/hooks/useSource";
@@ -16,7 +14,6 @@ import SourceCard from "./SourceCard";
 export default function Sources({ navigation }) {
   const { t } = useTranslation();
   const query = useServerList("/sources", { refetchOn: SOURCE_EVENTS });
-  const scroll = usePageScroll(query.refresh);
   const add = {
     label: t("sources.list.add"),
     icon: "plus",
@@ -25,41 +22,27 @@ export default function Sources({ navigation }) {
     testID: "sources-add",
   };
 
-  const renderSource = ({ item }) => (
-    <View style={styles.item}>
-      <SourceCard
-        source={item}
-        onPress={() => navigation.navigate("Source", { id: item.id })}
-      />
-    </View>
-  );
-
-  return (
-    <WhenReady query={query}>
-      {(sources) =>
-        sources.length === 0 ? (
-          <EmptyState
-            icon="key-outline"
-            title={t("sources.list.emptyTitle")}
-            message={t("sources.list.emptyMessage")}
-            action={add}
-            testID="sources-empty"
-          />
-        ) : (
-          <FlashList
-            {...scroll}
-            data={sources}
-            keyExtractor={({ id }) => id}
-            renderItem={renderSource}
-            ListHeaderComponent={<Button {...add} />}
-            maintainVisibleContentPosition={{ disabled: true }}
-            onEndReached={query.loadMore}
-            testID="sources-list"
-          />
-        )
-      }
-    </WhenReady>
+  return query.data?.length === 0 ? (
+    <EmptyState
+      icon="key-outline"
+      title={t("sources.list.emptyTitle")}
+      message={t("sources.list.emptyMessage")}
+      action={add}
+      testID="sources-empty"
+    />
+  ) : (
+    <PagedList
+      query={query}
+      header={<Button {...add} style={styles.add} />}
+      renderCard={(source) => (
+        <SourceCard
+          source={source}
+          onPress={() => navigation.navigate("Source", { id: source.id })}
+        />
+      )}
+      testID="sources-list"
+    />
   );
 }
 
-const styles = StyleSheet.create({ item: { paddingTop: SPACE.gap } });
+const styles = StyleSheet.create({ add: { marginBottom: SPACE.gap } });

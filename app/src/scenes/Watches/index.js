@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { EVENTS } from "@webhook-inbox/contract/events";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -6,8 +5,7 @@ import { StyleSheet, View } from "react-native";
 import Button from "~/components/Button";
 import EmptyState from "~/components/EmptyState";
 import Text from "~/components/Text";
-import usePageScroll from "~/components/usePageScroll";
-import WhenReady from "~/components/WhenReady";
+import PagedList from "~/components/PagedList";
 import useCanEdit from "~/hooks/useCanEdit";
 import useServerData from "~/hooks/useServerData";
 import useServerList from "~/hooks/useServerList";
@@ -16,19 +14,12 @@ import { SPACE } from "~/theme";
 
 import WatchCard from "./WatchCard";
 
-const renderWatch = ({ item }) => (
-  <View style={styles.item}>
-    <WatchCard watch={item} />
-  </View>
-);
-
 export default function Watches({ navigation }) {
   const { t } = useTranslation();
   const query = useServerList("/watches", { refetchOn: WATCH_EVENTS });
   const { data: usage } = useServerData("/watches/usage", {
     refetchOn: [EVENTS.watchesChanged, EVENTS.userChanged],
   });
-  const scroll = usePageScroll(query.refresh);
   const add = {
     label: t("watches.list.add"),
     icon: "plus",
@@ -38,46 +29,34 @@ export default function Watches({ navigation }) {
     testID: "watches-add",
   };
 
-  return (
-    <WhenReady query={query}>
-      {(watches) =>
-        watches.length === 0 ? (
-          <EmptyState
-            icon="eye-outline"
-            title={t("watches.list.emptyTitle")}
-            message={t("watches.list.emptyMessage")}
-            action={add}
-            testID="watches-empty"
-          />
-        ) : (
-          <FlashList
-            {...scroll}
-            data={watches}
-            keyExtractor={({ id }) => id}
-            renderItem={renderWatch}
-            ListHeaderComponent={<Button {...add} />}
-            ListFooterComponent={
-              usage?.limit ? (
-                <Text
-                  variant="meta"
-                  style={styles.usage}
-                  testID="watches-usage"
-                >
-                  {t("watches.list.usage", usage)}
-                </Text>
-              ) : null
-            }
-            maintainVisibleContentPosition={{ disabled: true }}
-            onEndReached={query.loadMore}
-            testID="watches-list"
-          />
-        )
+  return query.data?.length === 0 ? (
+    <EmptyState
+      icon="eye-outline"
+      title={t("watches.list.emptyTitle")}
+      message={t("watches.list.emptyMessage")}
+      action={add}
+      testID="watches-empty"
+    />
+  ) : (
+    <PagedList
+      query={query}
+      header={
+        <View style={styles.header}>
+          <Button {...add} />
+          {usage?.limit ? (
+            <Text variant="meta" style={styles.usage} testID="watches-usage">
+              {t("watches.list.usage", usage)}
+            </Text>
+          ) : null}
+        </View>
       }
-    </WhenReady>
+      renderCard={(watch) => <WatchCard watch={watch} />}
+      testID="watches-list"
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  item: { paddingTop: SPACE.gap },
-  usage: { paddingTop: SPACE.page, textAlign: "center" },
+  header: { gap: SPACE.gap, paddingBottom: SPACE.gap },
+  usage: { textAlign: "center" },
 });

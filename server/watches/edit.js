@@ -5,12 +5,7 @@ import { aimOf } from "./aim.js";
 import { sentenceColumns } from "./drafts.js";
 import { headerColumns } from "./header.js";
 import { awaitingBaseline, requireResolved } from "./lifecycle.js";
-import {
-  obstacleIn,
-  readPreview,
-  restateCondition,
-  withCandidatesOf,
-} from "./preview.js";
+import { readPreview, restateCondition, updatedPreview } from "./preview.js";
 import { changeWatch, findWatch } from "./rows.js";
 import { nextCheckAfter } from "./schedule/slots.js";
 
@@ -76,8 +71,7 @@ function carryOn(watch, edited, now) {
   const mayBeMended =
     watch.lastError && edited.headerValueEnc !== watch.headerValueEnc;
   return {
-    // A part that is away for now does not undo what the sentence means.
-    ...(obstacleIn(edited) && withCandidatesOf(edited, watch)),
+    preview: updatedPreview(watch, edited),
     ...(edited.intervalMin !== watch.intervalMin && {
       nextCheckAt: nextCheckAfter(edited, now),
     }),

@@ -75,10 +75,13 @@ export async function restateCondition({ reader }, watch) {
   return { preview: JSON.stringify(stored) };
 }
 
-/** The preview column as it was, with the candidates of a later read. */
-export function withCandidatesOf(later, { preview }) {
-  const { candidates } = JSON.parse(later.preview);
-  return { preview: JSON.stringify({ ...JSON.parse(preview), candidates }) };
+/** A later read that failed adds only its candidates to a running watch's preview. */
+export function updatedPreview({ preview }, later) {
+  const { value, candidates } = JSON.parse(later.preview);
+  if (!value.missing) return later.preview;
+  return candidates.length > 0
+    ? JSON.stringify({ ...JSON.parse(preview), candidates })
+    : preview;
 }
 
 export function presentPreview(watch) {

@@ -44,3 +44,13 @@ test("a failing watch is checked as soon as its header is replaced", async (t) =
   await server.runJobs();
   assert.equal((await watch.read()).lastValue, "3");
 });
+
+test("rewording a watch while its site is down keeps what was read", async (t) => {
+  const { site, owner } = await startWithSite(t);
+  const url = site.serve("/", section("Fees", "Room hire is free"));
+  const watch = await addWatch(owner, `the Fees section of ${url} changes`);
+  site.serve("/", { status: 503 });
+  const edited = await watch.edit({ sentence: `tell me if ${watch.sentence}` });
+  assert.equal(edited.excerpt, "Room hire is free");
+  assert.deepEqual(edited.candidates, watch.candidates);
+});

@@ -119,6 +119,32 @@ test("a lost part makes a watch erroring, until another is picked", async (t) =>
   await loses("watch-error");
 });
 
+test("a change in many places shows the first few, and the rest on request", async (t) => {
+  const rooms = (state) =>
+    pageWith(
+      [..."ABCDE"]
+        .map((room) => `<h2>Room ${room}</h2><p>Room ${room} is ${state}.</p>`)
+        .join(""),
+    );
+  const { press, marks, checkWith } = await openWatch(
+    t,
+    "URL changes",
+    rooms("free"),
+  );
+  const inPlaces = (count) => Array(count).fill(["free", "booked"]).flat();
+  await checkWith(rooms("booked"));
+  await marks(inPlaces(3));
+  await press("diff-more");
+  await marks(inPlaces(5));
+});
+
+test("a watch that is deleted elsewhere says so", async (t) => {
+  const { owner, watch, sees } = await openWatch(t, "URL goes down", "Up");
+  await sees("watch-state", "Active");
+  await owner.delete(watch.path);
+  await sees("watch-gone", "was deleted");
+});
+
 test("an edit that is not understood is refused beside the sentence", async (t) => {
   const { site, watch, press, type, sees } = await openWatch(
     t,

@@ -4,22 +4,26 @@ import { StyleSheet, View } from "react-native";
 import Text from "~/components/Text";
 import { SPACE } from "~/theme";
 
+import FirstFew from "./FirstFew";
+
 export default function IgnoredChanges({ ignored }) {
   const { t } = useTranslation();
   const quote = (text) => (text ? `“${text}”` : t("watches.check.nothing"));
 
   return (
     <View style={styles.list} testID="check-ignored">
-      {ignored.map(({ reason, before, after }, index) => (
-        <View key={index}>
-          <Text variant="meta" weight="semibold">
-            {t("watches.check.ignoredAs", { reason })}
-          </Text>
-          <Text variant="secondary" tone="text">
-            {quote(before)} → {quote(after)}
-          </Text>
-        </View>
-      ))}
+      <FirstFew testID="check-ignored-more">
+        {ignored.map(({ reason, before, after }, index) => (
+          <View key={index}>
+            <Text variant="meta" weight="semibold">
+              {t("watches.check.ignoredAs", { reason })}
+            </Text>
+            <Text variant="secondary" tone="text">
+              {quote(before)} → {quote(after)}
+            </Text>
+          </View>
+        ))}
+      </FirstFew>
     </View>
   );
 }

@@ -7,7 +7,7 @@ export default function Mark({ tone, struck, ...props }) {
   return (
     <Text
       variant="secondary"
-      weight="bold"
+      weight={struck ? "regular" : "semibold"}
       tone={tone}
       style={{
         backgroundColor: tints[tone],

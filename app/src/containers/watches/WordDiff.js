@@ -1,15 +1,13 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import Button from "~/components/Button";
 import Text from "~/components/Text";
 import { RADIUS, SPACE, useTheme, useThemed } from "~/theme";
 
 import diffPlaces from "./diffPlaces";
+import FirstFew from "./FirstFew";
 import Mark from "./Mark";
 
-const PLACES_SHOWN = 3;
 const TONES = {
   before: "error",
   removed: "error",
@@ -53,33 +51,17 @@ function Side({ name, parts }) {
 
 /** Each changed place as it was and as it is, named in words as well as colours. */
 export default function WordDiff({ diff }) {
-  const { t } = useTranslation();
   const styles = useThemed(stylesFor);
-  const [whole, setWhole] = useState(false);
-  const places = diffPlaces(diff);
-  const shown = whole ? places : places.slice(0, PLACES_SHOWN);
-
   return (
-    <>
-      {shown.map((sides, index) => (
+    <FirstFew testID="diff-more">
+      {diffPlaces(diff).map((sides, index) => (
         <View key={index} style={styles.place} testID="diff-place">
           {sides.map((side, at) => (
             <Side key={at} {...side} />
           ))}
         </View>
       ))}
-      {shown.length < places.length && (
-        <Button
-          variant="text"
-          icon="unfold-more-horizontal"
-          label={t("watches.diff.more", {
-            count: places.length - shown.length,
-          })}
-          onPress={() => setWhole(true)}
-          testID="diff-more"
-        />
-      )}
-    </>
+    </FirstFew>
   );
 }
 

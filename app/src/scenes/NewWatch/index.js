@@ -5,9 +5,10 @@ import { Keyboard } from "react-native";
 import Button from "~/components/Button";
 import Notice from "~/components/Notice";
 import Page from "~/components/Page";
-import WhenReady from "~/components/WhenReady";
+import backToWatches from "~/containers/watches/backToWatches";
 import SentenceFields from "~/containers/watches/SentenceFields";
 import useSentenceForm from "~/containers/watches/useSentenceForm";
+import WhenFound from "~/containers/watches/WhenFound";
 import useLeaveGuard from "~/hooks/useLeaveGuard";
 import useWatch, { watchPath } from "~/hooks/useWatch";
 import api from "~/network/api";
@@ -39,7 +40,7 @@ export default function NewWatch({ route, navigation }) {
   async function discard() {
     await api.delete(watchPath(id));
     allowLeaving();
-    navigation.popTo("Tabs", { screen: "Watches" });
+    backToWatches(navigation);
   }
 
   const confirmed = draft !== undefined && draft.state !== "draft";
@@ -80,5 +81,5 @@ export default function NewWatch({ route, navigation }) {
     </Page>
   );
 
-  return id && !draft ? <WhenReady query={query}>{page}</WhenReady> : page();
+  return id && !draft ? <WhenFound query={query}>{page}</WhenFound> : page();
 }

@@ -9,13 +9,17 @@ import Excerpt from "~/containers/watches/Excerpt";
 import PartRow from "~/containers/watches/PartRow";
 import Warnings from "~/containers/watches/Warnings";
 import useAction from "~/hooks/useAction";
+import { showMessage } from "~/stores";
 
 /** How the sentence was understood, and what the first check read. */
 export default function AimSection({ watch, save }) {
   const { t } = useTranslation();
   const change = useAction(save);
-  const readAgain = useAction(() => save({ sentence: watch.sentence }), {
-    done: t("watches.part.refreshed"),
+  const readAgain = useAction(async () => {
+    const { candidates } = await save({ sentence: watch.sentence });
+    showMessage(
+      t(`watches.part.${candidates.length > 0 ? "refreshed" : "noneFound"}`),
+    );
   });
   const mayHaveLostPart = watch.lastError && (watch.selector ?? watch.jsonPath);
   const textOf = (wanted) =>

@@ -1,6 +1,6 @@
 import { lazy } from "react";
 
-import useCanEdit from "~/hooks/useCanEdit";
+import { onBackOnline, probeServer, useConnection } from "~/stores";
 
 import Undrawn from "./Undrawn";
 
@@ -8,6 +8,9 @@ import Undrawn from "./Undrawn";
 const Chart = lazy(async () => {
   const webGl = document.createElement("canvas").getContext("webgl2");
   if (!webGl) return { default: Undrawn };
+  // A failed download is never tried again, so it waits for the server.
+  await probeServer();
+  if (!useConnection.getState().online) await new Promise(onBackOnline);
   const { LoadSkiaWeb } =
     await import("@shopify/react-native-skia/lib/module/web/LoadSkiaWeb");
   await LoadSkiaWeb({ locateFile: (file) => `/app/${file}` });
@@ -15,7 +18,6 @@ const Chart = lazy(async () => {
 });
 
 export default function LazyChart(props) {
-  // A failed download is never tried again, so it waits for the server.
-  const online = useCanEdit();
+  const online = useConnection((state) => state.online);
   return online || globalThis.CanvasKit ? <Chart {...props} /> : <Undrawn />;
 }

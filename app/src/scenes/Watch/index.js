@@ -3,7 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import Button from "~/components/Button";
 import Page from "~/components/Page";
-import WhenReady from "~/components/WhenReady";
+import backToWatches from "~/containers/watches/backToWatches";
+import WhenFound from "~/containers/watches/WhenFound";
 import useAction from "~/hooks/useAction";
 import useWatch, { watchPath } from "~/hooks/useWatch";
 import api from "~/network/api";
@@ -25,7 +26,7 @@ export default function Watch({ route, navigation }) {
   const remove = useAction(
     async () => {
       await api.delete(watchPath(id));
-      navigation.popTo("Tabs", { screen: "Watches" });
+      backToWatches(navigation);
     },
     {
       confirm: {
@@ -42,7 +43,7 @@ export default function Watch({ route, navigation }) {
   }, [isDraft, id, navigation]);
 
   return (
-    <WhenReady query={query}>
+    <WhenFound query={query}>
       {(watch) => (
         <Page onRefresh={refreshServerData} testID="watch">
           <Summary watch={watch} />
@@ -63,6 +64,6 @@ export default function Watch({ route, navigation }) {
           />
         </Page>
       )}
-    </WhenReady>
+    </WhenFound>
   );
 }

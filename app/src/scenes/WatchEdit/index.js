@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import Button from "~/components/Button";
 import Notice from "~/components/Notice";
 import Page from "~/components/Page";
-import WhenReady from "~/components/WhenReady";
 import SentenceFields from "~/containers/watches/SentenceFields";
 import useSentenceForm from "~/containers/watches/useSentenceForm";
+import WhenFound from "~/containers/watches/WhenFound";
 import useLeaveGuard from "~/hooks/useLeaveGuard";
 import useWatch from "~/hooks/useWatch";
 
@@ -22,7 +22,7 @@ export default function WatchEdit({ route, navigation }) {
   const allowLeaving = useLeaveGuard(form.dirty);
 
   return (
-    <WhenReady query={query}>
+    <WhenFound query={query}>
       {(watch) => (
         <Page testID="watch-editor">
           <SentenceFields form={form} savedHeaderName={watch.headerName} />
@@ -37,6 +37,6 @@ export default function WatchEdit({ route, navigation }) {
           />
         </Page>
       )}
-    </WhenReady>
+    </WhenFound>
   );
 }

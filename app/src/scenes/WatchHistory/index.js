@@ -10,6 +10,7 @@ import RowGroup from "~/components/RowGroup";
 import WhenReady from "~/components/WhenReady";
 import NotificationCard from "~/containers/NotificationCard";
 import CheckEntry from "~/containers/watches/CheckEntry";
+import WhenFound from "~/containers/watches/WhenFound";
 import useServerList from "~/hooks/useServerList";
 import useWatch, { watchPath } from "~/hooks/useWatch";
 
@@ -67,7 +68,7 @@ export default function WatchHistory({ route }) {
   const list = useEntries(id, view);
 
   return (
-    <WhenReady query={query}>
+    <WhenFound query={query}>
       {(watch) => (
         <Page onRefresh={list.refresh} testID="watch-history">
           <Chips
@@ -96,6 +97,6 @@ export default function WatchHistory({ route }) {
           )}
         </Page>
       )}
-    </WhenReady>
+    </WhenFound>
   );
 }

@@ -1,0 +1,3 @@
+export default function backToWatches(navigation) {
+  navigation.popTo("Tabs", { screen: "Watches" });
+}

@@ -39,7 +39,7 @@ const FEW_VISITORS =
 const ROUND = /(?:[05]00|^\d00|0k|^\dm)$/i;
 const SENTENCE = /(?:\p{L}{2} \p{L}.*){2}[.!]$/u;
 const FEEDBACK =
-  finderOf(`found (?:this|it)(?: \\w+)? (?:helpful|useful), trouvée?s? .{0,20}utile,
+  finderOf(`(?:found|was) (?:this|it)(?: \\w+)? (?:helpful|useful), trouvée?s? .{0,20}utile,
   fanden .{0,20}hilfreich, (?:pareció|consideraron|acharam) .{0,20}útil, ritengono .{0,20}utile,
   vonden .{0,20}nuttig, считающие .{0,30}полезн\\S+`);
 

@@ -33,6 +33,9 @@ const ANNOUNCES =
   (?:time|hours|schedule) updated, check-(?:in|out), departure, arrival,
   nächste, prochaine, próxima`);
 
+// People plan things for round minutes, so a machine wrote any other time.
+const UNPLANNED_TIME = /\d:(?!\d[05]:00|59:00|59:59)\d\d:\d\d/;
+
 const TICKING = String.raw`(?:(?:${DURATION_PART})?\d\d?:\d\d:\d\d|(?=\d)(?:${DURATION_PART}){2,6}|\d{1,3} seconds)`;
 const ENDS_IN =
   wordsOf(`(?:ends|expires|starts|closes|refresh(?:es|ing)?) in, order within,
@@ -70,6 +73,15 @@ export const TIME_RULES = [
       return moment?.hasTime ? moment : null;
     },
     applies: ({ around }) => !ANNOUNCES.test(around),
+  },
+  {
+    reason: "Timestamp",
+    pattern: "^(?=.{15,45}$).",
+    needs: UNPLANNED_TIME,
+    spanAfter(line) {
+      const moment = momentAt(line, 0);
+      return moment?.start === 0 && moment.end === line.length ? moment : null;
+    },
   },
   { reason: "Countdown", pattern: `${ENDS_IN}:? (${TICKING})` },
   { reason: "Countdown", pattern: `${EDGE}(${TICKING}) ?(?:left|remaining)` },

@@ -14,14 +14,17 @@ const SCRAMBLED = /\d[a-z]+\d|[a-z]\d+[a-z]/i;
 const PUBLISHED =
   finderOf(`sha-?\\d*(?:sum)?, md5, checksum, digest, hash, fingerprint, commit,
   key, address, wallet, iban, account, code, coupon, voucher, serial, version, tracking, model,
-  latest, order, booking, case`);
+  latest, order, booking, case, phone, number, total`);
 
 const looksRandom = ({ span, lead }) =>
   SCRAMBLED.test(span) && !PUBLISHED.test(lead);
 
-/** Whether a line is one long random word, and the line above does not say why. */
+/** Whether a line is one long random word or number, and the line above does not say why. */
 export const isBareToken = (line, above) =>
-  /^[\da-z]{20,200}$/i.test(line) && looksRandom({ span: line, lead: above });
+  /^[1-9]\d{11,18}(?<!000)$/.test(line)
+    ? !above.endsWith(":") && !PUBLISHED.test(above)
+    : /^[\da-z]{20,200}$/i.test(line) &&
+      looksRandom({ span: line, lead: above });
 
 export const TOKEN_RULES = [
   ...[
@@ -45,6 +48,7 @@ export const TOKEN_RULES = [
     reason: "Build number",
     pattern: String.raw`(?:©|powered by).{0,80}? (v?\d{1,4}(?:\.\d{1,5}){2,3})$`,
   },
+  { reason: "Render time", pattern: String.raw`^(\d{1,5}) queries in \d` },
   {
     reason: "Render time",
     pattern: String.raw`results \((\d{1,3}[.,]\d{1,6} seconds)\)`,

@@ -11,7 +11,7 @@ import { IN_STOCK, OUT_OF_STOCK, UNSTATED } from "./shop/stockWords.js";
 const VALUE_MAX_CHARS = 200;
 const PRODUCT_MAX_CHARS = 80;
 const BRIEF_MAX_WORDS = 4;
-const WANTED_WHEN_PICKED = ["Counter", "Token"];
+const WANTED_WHEN_PICKED = ["Counter", "Token", "Timestamp"];
 const UNCHANGED = { changed: false, message: null };
 const AWAITED_STOCK = { appears: IN_STOCK, disappears: OUT_OF_STOCK };
 
@@ -106,10 +106,13 @@ const text = {
     if (before === after || withPlainPrices(before) === withPlainPrices(after))
       return UNCHANGED;
     const result = compareParts(before, after, watch);
-    const message = result.changed
-      ? { ...changeMessage(result.diff), url: watch.targetUrl }
-      : null;
-    return { ...result, message };
+    if (!result.changed) return { ...result, message: null };
+    const { title, body } = changeMessage(result.diff);
+    const where = `“${watch.selector}” on ${reading.state.about}`;
+    return {
+      ...result,
+      message: { title, body: `${body}\n\n${where}`, url: watch.targetUrl },
+    };
   },
 };
 

@@ -191,3 +191,17 @@ test("history is bounded, and keeps an old change", async (t) => {
   assert.equal((await db("checks")).length, CHECKS_KEPT + 2);
   assert.deepEqual(await watch.history("?changed=true"), [change]);
 });
+
+test("a condition that holds when a walled page first opens is told, once", async (t) => {
+  const { site, owner } = await startWithSite(t);
+  const url = site.serve("/", { status: 503 });
+  const met = await addWatch(owner, `"Tickets on sale" appears on ${url}`);
+  const unmet = await addWatch(owner, `"Sold out" appears on ${url}`);
+
+  site.serve("/", pageWith("<p>Tickets on sale</p>"));
+  for (const watch of [met, unmet, met]) await watch.check();
+
+  const [card, ...others] = await owner.cards();
+  assert.deepEqual([card.watchId, others], [met.id, []]);
+  assert.match(card.body, /already on the page/);
+});

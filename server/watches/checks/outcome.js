@@ -30,6 +30,19 @@ function erroringNotice(watch, error) {
   });
 }
 
+/** What the owner waits for may have come while the site could not be read. */
+function lateBaselineNotice(watch, { first, value, warnings }) {
+  if (!first || !watch.consecutiveErrors || !warnings?.length) return null;
+  const message = {
+    title: `First reading of ${watch.host}: ${value}`,
+    body: [...warnings, `The watch is “${watch.sentence}”.`].join("\n"),
+  };
+  return sendFrom(watch, message, {
+    notice: true,
+    why: "The watch could not read its site at first, so its preview gave no warning.",
+  });
+}
+
 function afterError(watch, error) {
   const consecutiveErrors = watch.consecutiveErrors + 1;
   const starts =
@@ -59,7 +72,9 @@ function afterRead(watch, found, now) {
         validators: found.partial ? null : toJson(found.validators),
       }),
     },
-    send: found.message && sendFrom(watch, found.message),
+    send: found.message
+      ? sendFrom(watch, found.message)
+      : lateBaselineNotice(watch, found),
   };
 }
 

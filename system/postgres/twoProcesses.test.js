@@ -5,6 +5,8 @@ import { createClient, createOwner } from "../../server/testing/client.js";
 import { eventually } from "../../server/testing/eventually.js";
 import { startSite } from "../../server/testing/site.js";
 import { connectDevice } from "../../server/testing/socket.js";
+import { connectStorage } from "../../server/testing/storage.js";
+import { addWatch } from "../../server/testing/watches.js";
 import { createInstallation } from "../support/installation.js";
 
 const countOf = (answers, status) =>
@@ -81,6 +83,28 @@ test("two processes on one PostgreSQL database", async (t) => {
     assert.equal(phone.alerts.length, 1);
     await owner.post("/auth/sign-out");
     assert.equal(await phone.closed, SIGNED_OUT_CLOSE_CODE);
+  });
+
+  await t.test("check each due watch once", async (t) => {
+    const site = await startSite(t);
+    const db = connectStorage(env);
+    t.after(() => db.destroy());
+    const { owner } = await newSender("watch");
+    // More than one process takes on at once, so both have to claim some.
+    const count = 100;
+    for (let added = 0; added < count; added += 1)
+      await addWatch(owner, `${site.serve("/", "Up")} goes down`);
+    const waiting = [];
+    site.serve("/", () => new Promise((answer) => waiting.push(answer)));
+
+    await db("watches").update({ nextCheckAt: 0 });
+    await eventually(() => assert.ok(waiting.length >= count));
+    for (const answer of waiting) answer({ status: 500 });
+
+    await eventually(async () =>
+      assert.equal((await owner.all("/notifications")).length, count),
+    );
+    assert.equal(waiting.length, count);
   });
 
   await t.test("release and deliver one digest", async (t) => {

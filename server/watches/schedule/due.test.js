@@ -2,7 +2,6 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { EVENTS } from "@webhook-inbox/contract/events";
 import { DAY_MS, HOUR_MS, SECOND_MS } from "@webhook-inbox/contract/time";
-import { startServer } from "../../server.js";
 import { startProcess } from "../../testing/process.js";
 import { connectLive } from "../../testing/socket.js";
 import { addWatch, startWithSite } from "../../testing/watches.js";
@@ -68,25 +67,6 @@ test("one host gets few checks at once, and holds up no other", async (t) => {
   assert.equal(await waiting(), count - HOST_CHECKS_A_SECOND);
   await server.advance(SECOND_MS);
   assert.equal(await waiting(), 0);
-});
-
-test("two servers on one database check each due watch once", async (t) => {
-  const { server, site, owner } = await startWithSite(t);
-  await addWatches(owner, site.serve("/", "Up"), 20);
-  const second = await startServer(
-    { ...server.services.config, port: 0 },
-    // SQLite's write lock would make two connections of one thread wait for good.
-    {
-      clock: server.clock,
-      ...(!server.services.config.databaseUrl && { db: server.services.db }),
-    },
-  );
-  site.serve("/", DOWN);
-  site.requests.length = 0;
-  server.setClock(server.clock.now() + HOUR_MS);
-  await Promise.all([server.runJobs(), second.services.jobs.runDue()]);
-  const cards = await owner.cards().finally(() => second.close());
-  assert.deepEqual([site.requests.length, cards.length], [20, 20]);
 });
 
 test("a shutdown is not the site's fault, and its check runs at the next start", async (t) => {

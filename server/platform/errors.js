@@ -21,7 +21,7 @@ const CATALOGUE = {
   signed_out: [401, "Sign in to continue."],
   trial_used: [
     402,
-    `The trial's ${TRIAL_NOTIFICATIONS} notifications are used up. Choose a plan in the app.`,
+    `The trial's ${TRIAL_NOTIFICATIONS} notifications are used up. Choose a plan under the app's Settings.`,
   ],
   plan_needed: [402, "This needs the Watch plan."],
   forbidden: [403, "This is not allowed here."],

@@ -28,7 +28,7 @@ const steps = fc.noBias(
   fc.record({
     sleeper: fc.nat(SLEEPERS - 1),
     deeds: fc.array(deeds, { minLength: 1, maxLength: 2 }),
-    waitMin: fc.oneof(fc.nat(2), fc.nat(7000)),
+    waitMin: fc.oneof(fc.nat(2), { weight: 3, arbitrary: fc.nat(7500) }),
     // Stops a minute before the sleeper's quiet begins or ends, or just as it does.
     beforeEdgeMin: fc.option(fc.nat(1), { freq: 2 }),
     restartDie: fc.nat(60),

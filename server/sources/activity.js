@@ -1,3 +1,4 @@
+import { randomInt } from "node:crypto";
 import {
   PREVIEW_PAYLOAD_MAX_BYTES,
   PREVIEW_SENDS,
@@ -32,9 +33,11 @@ function openEntry(secrets, row) {
 
 function isTrimDue({ sourceId, decided }) {
   const list = decided ? sourceId : `${sourceId} undecided`;
-  const writes = writesSinceTrim.get(list) ?? 0;
-  writesSinceTrim.set(list, (writes + 1) % WRITES_BETWEEN_TRIMS);
-  return writes === 0;
+  const writes = writesSinceTrim.get(list);
+  // A random start keeps senders that run in step from all trimming at once.
+  const next = (writes ?? randomInt(WRITES_BETWEEN_TRIMS)) + 1;
+  writesSinceTrim.set(list, next % WRITES_BETWEEN_TRIMS);
+  return !writes;
 }
 
 /** Each entry is `{key, send, outcome, reason, notificationId?}`. */

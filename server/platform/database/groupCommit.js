@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { isOutage, orTimeOut } from "./outage.js";
+import { leanTransaction } from "./transactions.js";
 
 // Bounds how long one commit keeps other work waiting.
 const BATCH_MAX = 256;
@@ -16,7 +17,7 @@ export function groupCommit(db, write) {
     try {
       const items = batch.map((entry) => entry.item);
       const results = await orTimeOut(
-        db.transaction((trx) => write(trx, items)),
+        leanTransaction(db, (trx) => write(trx, items)),
       );
       results.forEach((result, index) => {
         if (result instanceof Error) batch[index].reject(result);

@@ -4,6 +4,7 @@ import { leanTransaction } from "./transactions.js";
 
 // Bounds how long one commit keeps other work waiting.
 const BATCH_MAX = 256;
+const GATHER_MAX_MS = 10;
 
 /**
  * Lets requests that arrive together share one transaction and one sync.
@@ -33,10 +34,21 @@ export function groupCommit(db, write) {
     }
   }
 
+  // Node accepts one connection a turn, so senders that each open one trickle in.
+  async function letArrivalsGather() {
+    const deadline = performance.now() + GATHER_MAX_MS;
+    await nextTurn();
+    let seen = 0;
+    while (seen < waiting.length && performance.now() < deadline) {
+      seen = waiting.length;
+      await nextTurn();
+    }
+  }
+
   async function drain() {
     draining = true;
     while (waiting.length > 0) {
-      await nextTurn();
+      await letArrivalsGather();
       await commit(waiting.splice(0, BATCH_MAX));
     }
     draining = false;

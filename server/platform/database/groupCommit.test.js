@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { setImmediate as nextTurn } from "node:timers/promises";
 import { startTestServer } from "../../testing/server.js";
 import { groupCommit } from "./groupCommit.js";
 import { insertRows } from "./rows.js";
@@ -36,6 +37,20 @@ test("writes that arrive together share one transaction", async (t) => {
   ]);
 
   assert.deepEqual(batches, [await stored()]);
+});
+
+test("so do writes that trickle in, one in each turn", async (t) => {
+  const { write, batches } = await startWriter(t);
+  t.mock.method(performance, "now", () => 0);
+
+  const writes = [];
+  for (const word of ["a", "b", "c", "d"]) {
+    writes.push(write(word));
+    await nextTurn();
+  }
+  await Promise.all(writes);
+
+  assert.deepEqual(batches, [["a", "b", "c", "d"]]);
 });
 
 test("a write that the database rejects does not fail its batch", async (t) => {

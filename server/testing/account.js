@@ -39,10 +39,10 @@ async function readSortedTables(db) {
 }
 
 /** A server on which `addFullAccount` makes a user who owns one of everything. */
-export async function startForFullAccounts(t) {
+export async function startForFullAccounts(t, env) {
   const [smtp, site] = await Promise.all([startSmtp(t), startSite(t)]);
   const server = await startTestServer(t, {
-    env: { ...smtp.env, RATE_LIMITS: "off" },
+    env: { ...smtp.env, RATE_LIMITS: "off", ...env },
   });
   const signInAs = (email, plan) =>
     signIn(server.url, smtp.lastCode, { email, plan });

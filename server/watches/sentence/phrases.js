@@ -95,8 +95,16 @@ export function isNegated(terms, term) {
 
 /** What a phrase calls a part, field or number; null for "it" or "the page". */
 export function nameIn(phrase) {
-  const exact = find(phrase, "css path") ?? find(phrase, "quote");
+  const exact = find(phrase, "css path");
   if (exact) return exact.quoted ?? exact.text;
+  const name = find(phrase, "quote")?.quoted ?? spokenName(phrase);
+  // A table's row or column often shares its name with a heading.
+  const noun = phrase.findLast((term) => is(term, "part"))?.word;
+  const isTableLine = /^(?:row|column)$/.test(noun) && !name?.startsWith(noun);
+  return name && isTableLine ? `${name} ${noun}` : name;
+}
+
+function spokenName(phrase) {
   const words = trim(
     withoutPageName(phrase),
     `${UNNAMING} ${KIND_OF_NAME} respond say show`,
@@ -105,7 +113,12 @@ export function nameIn(phrase) {
   const noun = words.findLastIndex(
     (term) => is(term, "part field") || term.word === "value",
   );
-  if (noun > 0) return textOf(words.slice(0, noun));
+  if (noun > 0) {
+    // The name follows in "under the heading Fees", and leads in "fees in the table".
+    const following =
+      is(words[noun - 1], "article") && spokenName(words.slice(noun + 1));
+    return following || textOf(trim(words.slice(0, noun), "", "article place"));
+  }
   const numbered = phrase[phrase.indexOf(words[0]) - 1];
   if (is(words[0], "number") && is(numbered, "part"))
     return textOf([numbered, ...words]);

@@ -26,6 +26,7 @@ const isMarked = (label) => !isPlain(label);
 export const EXACT_LOOKUPS = {
   css: byCss(LOOKS_LIKE_CSS),
   label: labelled(withKey, isMarked),
+  tableLine: byTableLine,
   attribute: byAttribute,
   text: labelled(withKey, isPlain),
   tag: byCss(ONLY_TAGS),
@@ -61,6 +62,17 @@ function valuesOf(labels, inScope) {
     .map(({ form, values }) =>
       form === "column" ? values().filter(inScope) : values(),
     );
+}
+
+/** "Basic row" and "Status column" pass over a heading of the same name. */
+function byTableLine(outline, { key, inScope }) {
+  const [, name, line] = /^(.+) (row|column)$/.exec(key) ?? [];
+  const form = line === "row" ? "field" : line;
+  const labels = withKey(outline, { key: name });
+  return valuesOf(
+    labels.filter((label) => label.form === form),
+    inScope,
+  );
 }
 
 /** Two names in either order, one inside the other: "phone of the North branch". */

@@ -26,11 +26,13 @@ export function readChange(clause) {
     cues.findLast((term) => is(term, "change")) ??
     (find(cues, "part") && cues.find(({ word }) => word === "added"));
   if (!verb) {
+    const anything = find(cues, "anything");
+    // "Tell me something" waits for nothing.
+    const frames =
+      anything?.word === "something" ? "when be" : "when ask watch be";
     const isNews =
       find(cues, "new publish") ||
-      (find(cues, "anything") &&
-        !find(cues, "word") &&
-        find(terms, "when ask watch be"));
+      (anything && !find(cues, "word") && find(terms, frames));
     return isNews ? wholeTarget(clause) : null;
   }
   if (isNegated(terms, verb) && !find(terms, "ensure"))

@@ -36,7 +36,8 @@ function faultsOf(bytes) {
     check({ ...answer(content), at: 0 }),
   );
   if (!now.state) return [now.error ?? "is not read as a feed"];
-  const found = now.state.seen?.length;
+  const knowsNothing = { state: { seen: [], oldBefore: 0 } };
+  const found = feed.read(answer(bytes), {}, knowsNothing).news?.count;
   return [
     found !== count && `has ${count} entries, not ${found}`,
     !now.message?.title.endsWith(now.value) && "does not announce its news",

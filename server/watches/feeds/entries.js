@@ -1,4 +1,4 @@
-import { createHash } from "node:crypto";
+import { hash } from "node:crypto";
 
 import { parseFeed } from "feedsmith";
 
@@ -15,6 +15,8 @@ const ID_CHARS = 12;
 // Date.parse makes something of other languages' dates too, and it is wrong.
 const TRUSTED_DATE =
   /^\d{4}-\d\d-\d\d|\d (?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec) \d{4}/;
+
+const digest = (text) => hash("sha256", text, "base64").slice(0, ID_CHARS);
 
 const fromRss = (item) => ({
   id: item.guid?.value ?? item.rdf?.about,
@@ -80,12 +82,11 @@ function sharedLinks(items) {
 
 function toEntry({ id, link, title, html = "", date }, feedUrl, shared) {
   const ownLink = shared.has(link) ? null : link;
-  const identity = id ?? ownLink ?? JSON.stringify([title, html]);
+  const content = id ?? JSON.stringify([link, title, html]);
   return {
-    id: createHash("sha256")
-      .update(identity)
-      .digest("base64")
-      .slice(0, ID_CHARS),
+    id: digest(id ?? ownLink ?? content),
+    // A link stops being the entry's own when a later entry has it too.
+    spareId: digest(content),
     url: webLink(link, feedUrl),
     title,
     html: html.slice(0, MARKUP_READ_CHARS),

@@ -18,16 +18,20 @@ export function readNews({ name, entries }, previous, at) {
     previous?.oldBefore ?? Math.min(at - DAY_MS, current[0]?.datedAt ?? at);
   const known = new Set(previous?.seen);
   const news = current.filter(
-    ({ id, datedAt }) =>
-      previous && !known.has(id) && (datedAt ?? at) >= oldBefore,
+    ({ id, spareId, datedAt }) =>
+      previous &&
+      !known.has(id) &&
+      !known.has(spareId) &&
+      (datedAt ?? at) >= oldBefore,
   );
-  const seen = [...new Set([...current.map(({ id }) => id), ...known])];
+  const held = new Set(current.flatMap(({ id, spareId }) => [id, spareId]));
+  const seen = [...new Set([...held, ...known])];
   const latest = news[0] ?? current[0];
   return {
     value: latest ? titleOf(latest) : "No entries yet",
     state: {
       oldBefore,
-      seen: seen.slice(0, current.length + DEPARTED_IDS_KEPT),
+      seen: seen.slice(0, held.size + DEPARTED_IDS_KEPT),
     },
     excerpt: [name, ...current.slice(0, 3).map(bullet)].join("\n"),
     news: { name, count: news.length, entries: news.slice(0, LISTED_ENTRIES) },

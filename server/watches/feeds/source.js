@@ -9,6 +9,12 @@ const FEED_OPENING = /<(?:rss|feed|rdf:RDF)[\s>]|jsonfeed\.org/;
 const NESTED_ENTITY = /<!ENTITY[^<>]*&(?!amp;|lt;|gt;|quot;|apos;)\w/;
 const OPENING_CHARS = 2000;
 
+/** Whether the answer is a feed that can be read. */
+export function isFeed(response) {
+  const opening = response.body.toString("utf8", 0, OPENING_CHARS);
+  return FEED_OPENING.test(opening) && Boolean(readFeed(response)?.news);
+}
+
 /** A feed's reading; null when the answer is not a feed. */
 export function readFeed(response, baseline) {
   if (response.status > 299) return null;

@@ -10,7 +10,10 @@ const LISTED_CHANGES = 20;
 export function readStatuspage(document) {
   const description = document?.status?.description;
   const hasStatus = typeof description === "string";
-  if (!document?.page?.name || !(hasStatus || document.incidents)) return null;
+  const isStatuspage = document?.page?.name
+    ? hasStatus || document.incidents
+    : hasStatus && document.status.indicator;
+  if (!isStatuspage) return null;
   const incidents = statusesOf(document.incidents).filter(
     ({ status }) => status !== "resolved" && status !== "postmortem",
   );
@@ -19,8 +22,8 @@ export function readStatuspage(document) {
       ? label(description)
       : `Open incidents: ${incidents.length}`,
     state: {
-      name: label(document.page.name),
-      url: webLink(document.page.url),
+      name: label(document.page?.name) || "Status",
+      url: webLink(document.page?.url),
       components: statusesOf(document.components),
       incidents,
     },

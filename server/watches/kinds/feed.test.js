@@ -6,6 +6,7 @@ import fc from "fast-check";
 import { answer, checker } from "../../testing/answers.js";
 import { DEPARTED_IDS_KEPT } from "../feeds/news.js";
 import { feed } from "./feed.js";
+import { pageAny } from "./pageAny.js";
 
 const item = (id, more = "") =>
   `<item><guid>${id}</guid><title>Post ${id}</title><link>/p/${id}</link>${more}</item>`;
@@ -206,5 +207,34 @@ test("a status page tells of an incident's start, progress and end", () => {
   assert.match(
     check(summary("Fine", "operational")).message.body,
     /Errors: identified → resolved/,
+  );
+});
+
+test("an entry is not news again when another comes to share its link, or leaves", () => {
+  const note = (title) =>
+    `<item><title>${title}</title><link>/log</link></item>`;
+  const check = checker(feed);
+  check(rss(note("First")));
+  assert.equal(
+    check(rss(note("Second"), note("First"))).message.title,
+    "Second",
+  );
+  assert.equal(check(rss(note("Second"))).message, null);
+});
+
+test("any change to an address that serves a feed means its new entries", () => {
+  assert.deepEqual(checker(pageAny)(rss(item(1))), {
+    becomes: { kind: "feed" },
+  });
+});
+
+test("a status needs no name for its page", () => {
+  const status = (indicator, description) =>
+    answer({ status: { indicator, description } });
+  const check = checker(feed);
+  check(status("none", "Fine"));
+  assert.equal(
+    check(status("major", "Outage")).message.title,
+    "Status: Outage",
   );
 });

@@ -6,6 +6,7 @@ import {
 } from "@webhook-inbox/contract/limits";
 import { MINUTE_MS } from "@webhook-inbox/contract/time";
 import { cutText } from "../../policy/text.js";
+import { isFeed } from "../feeds/source.js";
 import { agreedText } from "../page/agree.js";
 import { compareTexts } from "../page/compare.js";
 import { markedLines } from "../page/content.js";
@@ -69,6 +70,7 @@ export const pageAny = {
       : "Anything in the page’s content changes",
 
   read(response, watch, baseline) {
+    if (!baseline && isFeed(response)) return { becomes: { kind: "feed" } };
     const { page, seen, reading } = readWholePage(response, baseline);
     if (reading) return reading;
     const lines = markedLines(page);

@@ -27,6 +27,7 @@ const OTHER_MARKUP = anyPhrase(
 const PER_UNIT =
   /^\W{0,3}(?:\/|per |pro |par |a |al )\s?(?:\d+ ?)?(?:k?g|m?l|lit(?:re|er)|oz|lb|mo|mth|month|monat|mois|mes|mese|мес|кг)(?![a-z])/;
 const NOT_MONEY = /^\s?(?:%|[x×折]|(?!in[ck]|ex|each)\p{L})/u;
+const STARTING = /^(?:from|starting at|reduced|ab|dès|desde)\b/;
 const SURCHARGE = /(?:^|[\s(])\+ ?$/;
 const TIMES = /\d ?[x×] ?$/;
 const MID_SENTENCE = /(?:\p{L}+ ){3}$/u;
@@ -99,6 +100,17 @@ export function scoreOf(context) {
 export function isBarePrice({ markup, label, after }) {
   if (NOT_MONEY.test(after)) return false;
   return PRICE_MARKUP.test(markup) || PRICE.test(label.slice(-10));
+}
+
+/** What a sum is for, when nothing calls it a price: "gift cards" before $10. */
+export function captionOf({ markup, label, after }) {
+  const isCalledPrice =
+    PRICE_MARKUP.test(markup) ||
+    CURRENT_MARKUP.test(markup) ||
+    [PRICE, CURRENT, BUY, STARTING].some((words) => words.test(label));
+  if (isCalledPrice) return null;
+  if (/\p{L}{3}/u.test(label)) return label;
+  return after.startsWith(" for ") ? after : null;
 }
 
 export function isStruck({ wrappers, markup }) {

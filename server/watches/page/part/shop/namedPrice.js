@@ -12,21 +12,26 @@ export function trackPrice(outline, selector, memory) {
     ? priceAt(outline, memory.place)
     : firstPrice(outline, selector);
   if (!price) return null;
-  const { text, sure = false } = price;
+  const { text, sure = false, caption } = price;
   // The rest of the page must not change how the same "3.350" is read.
   const { value } = text === memory?.text ? memory : price;
   if (memory && value !== memory.value && isStandIn(outline, price, memory)) {
     return null;
   }
   const bystanders = place ? null : bystandersOf(outline, price);
-  const notes = { text, value, sure, place, bystanders };
+  const notes = { text, value, sure, caption, place, bystanders };
   return { price: { ...price, value }, notes };
 }
 
-function isStandIn(outline, price, { sure, bystanders }) {
+function isStandIn(outline, price, { sure, caption, bystanders }) {
   if (sure && !price.sure) return true;
+  const isNewlyCaptioned = price.caption && !caption && !price.declared;
+  if (isNewlyCaptioned && !namesProduct(outline, price.caption)) return true;
   return Boolean(bystanders) && wasBystander(outline, price, bystanders);
 }
+
+const namesProduct = (outline, name) =>
+  hasWords(nameKey(titleOf(outline).text), stemsOf(nameKey(name)));
 
 /** "Team price" is a label, the price under "Team", or that of a product so named. */
 function firstPrice(outline, selector) {
@@ -34,11 +39,10 @@ function firstPrice(outline, selector) {
   const thing = pricedThing(selector);
   if (!thing) return {};
   const title = nameKey(titleOf(outline).text);
-  const isProduct = hasWords(title, stemsOf(nameKey(thing)));
   const places = [
     { name: selector, ways: EXACT_WAYS },
     ...(title === nameKey(thing) ? [] : [{ name: thing, ways: EXACT_WAYS }]),
-    ...(isProduct ? [null] : []),
+    ...(namesProduct(outline, thing) ? [null] : []),
   ];
   for (const place of places) {
     const found = priceAt(outline, place);

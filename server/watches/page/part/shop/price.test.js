@@ -176,3 +176,14 @@ test("any price is read back as a locale writes it", () => {
     { seed: 5, numRuns: 200 },
   );
 });
+
+test("a new sum is the price only if nothing calls it something else", () => {
+  const after = (content) =>
+    watchPrice(shopPage('<p class="price">$40</p>')).check(shopPage(content));
+  for (const other of ["Gift cards $10", "Spare lid: $10", "$10 for a lid"]) {
+    assert.match(after(`<p>Sold out<p>${other}`).error, /no longer/, other);
+  }
+  for (const own of ["$10", "Now $10", "From $10", "$10 each", "Kettle: $10"]) {
+    assert.equal(after(`<p>${own}`).value, "10", own);
+  }
+});

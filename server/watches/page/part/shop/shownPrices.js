@@ -9,7 +9,7 @@ import {
   sizeOf,
 } from "../outline.js";
 import { markupWords } from "../words.js";
-import { isBarePrice, isStruck, scoreOf } from "./evidence.js";
+import { captionOf, isBarePrice, isStruck, scoreOf } from "./evidence.js";
 import { PRICE } from "./priceWords.js";
 
 const CONTEXT_CHARS = 40;
@@ -33,8 +33,12 @@ export const shownPricesOn = oncePerOutline((outline) => {
     const context = contextOf(outline, amount, previousEnd);
     if (!amount.currency && !isBarePrice(context)) continue;
     previousEnd = amount.end;
-    const score = scoreOf(context);
-    const price = { score, struck: isStruck(context), ...asPrice(amount) };
+    const price = {
+      score: scoreOf(context),
+      struck: isStruck(context),
+      caption: captionOf(context),
+      ...asPrice(amount),
+    };
     const dearer =
       prices.length > 0 && dearerOfPair(outline, prices.at(-1), price);
     if (dearer) dearer.score -= 1.5;

@@ -16,6 +16,7 @@ const DASHBOARD = `<h1>River station 12</h1>
   <p>So far 8.431 signatures and 96 comments</p>
   <p>The queue is 14 people long, as of 10:45.</p>
   <p><a href="/stars"><b>12,3k</b> stars</a></p>
+  <p>990 pledges of 5.000 needed</p>
   <p>Stock: 7</p><span id="aqi">41</span>`;
 
 for (const [selector, value] of [
@@ -28,6 +29,7 @@ for (const [selector, value] of [
   ["comment count", "96"],
   ["queue", "14"],
   ["stars", "12300"],
+  ["pledges", "990"],
   ["stock", "7"],
   ["#aqi", "41"],
 ]) {

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { checker } from "../../testing/answers.js";
+import { answer, checker } from "../../testing/answers.js";
 import { PAGE_URL, htmlAnswer } from "../../testing/pages.js";
 import { pageText } from "./pageText.js";
 
@@ -116,3 +116,18 @@ test("two reads must agree", () => {
   assert.equal(pageText.agree(absent, present, absent), null);
   assert.equal(pageText.agree(absent, present, present), present);
 });
+
+for (const [type, source] of [
+  ["text/plain", "<!DOCTYPE html><p>In <b>stock</b></p>"],
+  ["text/plain", "<p>In <b>stock</b></p>"],
+  ["text/plain", "<lamp> in stock"],
+  ["text/xml", '<?xml version="1.0"?><html><p>In <b>stock</b></p></html>'],
+  ["text/html", "<rss><item><title>In stock</title></item></rss>"],
+  ["", '<?xml version="1.0"?><lamp><![CDATA[In stock]]></lamp>'],
+  ["application/xml", '<lamp state="In stock"/>'],
+]) {
+  test(`the text is found in ${source} sent as “${type}”`, () => {
+    const check = checker(pageText, { text: "in stock" });
+    assert.equal(check(answer(source, { type })).value, "present");
+  });
+}

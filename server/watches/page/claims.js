@@ -94,11 +94,11 @@ function insertClaim(names, { name }, holds, outer) {
   return isAdvert || SUGGESTIONS.test(names) ? "promotion" : null;
 }
 
-/** Publishers call their own headlines "promos", so one has to sell or be a banner. */
-function promotionClaim(names, { chars, sample }, outer) {
+/** Publishers call their own headlines "promos", so one has to sell, be a banner or stand aside. */
+function promotionClaim(names, { chars, sample }, isAside) {
   const isPromotion =
     PROMOTION.test(names) &&
-    (outer !== "page" || OVERLAY.test(names) || SELLS.test(sample));
+    (isAside || OVERLAY.test(names) || SELLS.test(sample));
   if (!isPromotion && !EXTRAS.test(names)) return null;
   return chars <= TEASER_MAX_CHARS ? "promotion" : "side";
 }
@@ -128,7 +128,9 @@ export function claimOf(element, holds, outer) {
     return names && NAVIGATION.test(names) && isLinkList(holds) ? "menu" : null;
   if (name === "article" && outer === "page") return "main";
   if (!names && !landmark) return null;
-  const promotion = promotionClaim(names, holds, outer);
+  const isAside =
+    outer !== "page" || landmark === "side" || holds.outer.mainChars > 0;
+  const promotion = promotionClaim(names, holds, isAside);
   if (promotion) return promotion;
   if (NOTICE.test(names)) return "page";
   if (landmark === "margin" || isMargin(names, holds)) {

@@ -1,30 +1,18 @@
 import { STATUS_CODES } from "node:http";
-import { Document, Element, Text } from "domhandler";
-import { appendChild, findOne, textContent } from "domutils";
+import { findOne, textContent } from "domutils";
 import { oneLine } from "../../policy/text.js";
 import { webLink } from "../feeds/links.js";
 import { decodeBody } from "./decode.js";
-import { parseHtml } from "./parse.js";
 import { regionsOf } from "./regions.js";
 import { textBlocks } from "./text.js";
+import { treeOf } from "./tree.js";
 import { findWall, isShell } from "./walls.js";
 
 const STUB_MAX_CHARS = 300;
 const PROMPT_REFRESH =
   /^\s*\d(?:\.\d*)?\s*[;,]\s*(?:url\s*=\s*)?["']?([^"']+)/i;
-const PLAIN_TYPE = /json|text\/(?:plain|csv|markdown)/i;
 
 const cannotRead = (error) => ({ unreadable: { error } });
-
-function plainTextTree(source) {
-  const root = new Document([]);
-  for (const line of source.split(/[\r\n]+/)) {
-    const paragraph = new Element("p", {});
-    appendChild(paragraph, new Text(line));
-    appendChild(root, paragraph);
-  }
-  return root;
-}
 
 /** Where a page that only forwards the browser leads. */
 function forwardingAddress({ root, text, url }) {
@@ -52,12 +40,10 @@ export function parsePage(response) {
   if (source.startsWith("%PDF-") || source.slice(0, 1024).includes("\0")) {
     return cannotRead("This address is a file, not a page with text.");
   }
-  const isPlain = PLAIN_TYPE.test(headers["content-type"]);
-  const root = isPlain ? plainTextTree(source) : parseHtml(source);
+  const { root, isJson } = treeOf(source, headers["content-type"]);
   if (!root) return cannotRead("The page is nested too deeply to read.");
   const blocks = textBlocks(root);
   const text = blocks.map((block) => block.text).join("\n");
-  const isJson = isPlain && /^\s*[[{]/.test(source);
   return { parsed: { url, root, blocks, text, isJson } };
 }
 
@@ -74,7 +60,10 @@ export function vetPage({ isJson, ...parsed }) {
   const follow = forwardingAddress(page);
   if (follow) return { unreadable: { follow } };
   const wall = !isJson && findWall(page);
-  if (wall) return { ...cannotRead(wall.error), notice: wall.notice };
+  if (wall) {
+    const { error, notice, isOutage } = wall;
+    return { ...cannotRead(error), notice, outage: isOutage && page };
+  }
   if (isShell(page)) {
     const error =
       "The page needs scripts to show its text, and a watch does not run them.";
@@ -88,7 +77,8 @@ export function vetPage({ isJson, ...parsed }) {
 /**
  * Gives `{page}`, or `{unreadable}`: a reading (`{error}` or `{follow}`) for a
  * kind to return as it is. A page that needs scripts also comes as `shell`,
- * since its metadata may still serve, and a wall comes with its `notice`.
+ * since its metadata may still serve, and a wall comes with its `notice`. An error
+ * or maintenance page comes as `outage`, since it may be a status report.
  */
 export function readPage(response) {
   const { parsed, unreadable } = parsePage(response);

@@ -25,10 +25,10 @@ class DepthCappedParser extends Parser {
 }
 
 /** A domhandler tree at most MAX_DEPTH deep, or null for absurd nesting. */
-export function parseHtml(html) {
+export function parseHtml(html, options) {
   const handler = new DomHandler();
   try {
-    new DepthCappedParser(handler).end(html);
+    new DepthCappedParser(handler, options).end(html);
   } catch (error) {
     if (error instanceof TooDeep) return null;
     throw error;

@@ -17,7 +17,7 @@ const ASKS_FOR_SCRIPTS =
   javascript (?:\\S+ ){0,3}(?:required|disabled|enabled|désactivé|aktivieren|deaktiviert)`);
 const ABOUT_THE_SITE = /site|\bpage|seite|sitio|página|try again/i;
 // Outages and maintenance are what a status page is watched for.
-const STATUS_PAGE = /(?<!http )\bstatus\b/i;
+export const STATUS_PAGE = /(?<!http )\bstatus\b/i;
 const APP_ROOT = /^(?:root|app|_+(?:next|nuxt|gatsby)|app-root)$/;
 
 export const lengthOf = (blocks) =>
@@ -34,7 +34,7 @@ export function ownBlocks(page) {
 }
 
 /**
- * `{error, notice}` when this is a stand-in for the page that was asked for.
+ * `{error, notice, isOutage}` when this is a stand-in for the page that was asked for.
  * A long page is never one, so an article about errors stays readable.
  */
 export function findWall(page) {
@@ -65,7 +65,9 @@ export function findWall(page) {
       (sign === BOT_CHECK ? shortLines : ownLines).find((text) =>
         phrase.test(text),
       );
-    if (notice) return { error: `${error} ${quoteNotice(notice)}`, notice };
+    if (!notice) continue;
+    const isOutage = sign !== BOT_CHECK;
+    return { error: `${error} ${quoteNotice(notice)}`, notice, isOutage };
   }
   return null;
 }

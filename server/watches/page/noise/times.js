@@ -29,7 +29,7 @@ const FRESHNESS =
   aktualizacja, stan na, uppdaterad, обновлено, по состоянию на, 更新时间, 更新時間, 更新`);
 const ANNOUNCES =
   finderOf(`will, shall, effective, takes? effect, next, deadline, scheduled,
-  (?:closed?|closes|opens?|cancell?ed|suspended|valid|applies|available|changes?) as, must,
+  (?:closed?|closes|opens|cancell?ed|suspended|valid|applies|available|changes?) as, must,
   (?:time|hours|schedule) updated, check-(?:in|out), departure, arrival,
   nächste, prochaine, próxima`);
 

@@ -51,6 +51,10 @@ export const TOKEN_RULES = [
   { reason: "Render time", pattern: String.raw`^(\d{1,5}) queries in \d` },
   {
     reason: "Render time",
+    pattern: String.raw`(?:generated|rendered) (?:at|on|by) .{1,40}? in (\d[\d.,]{0,20} ?(?:ms|s|sec[a-z]{0,4}))${EDGE}`,
+  },
+  {
+    reason: "Render time",
     pattern: String.raw`results \((\d{1,3}[.,]\d{1,6} seconds)\)`,
   },
   {

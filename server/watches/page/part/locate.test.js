@@ -148,3 +148,29 @@ test("a selector whose cost outgrows the page is refused", () => {
     assert.match(preview(html, selector).error, /takes too long/, selector);
   }
 });
+
+test("a row or column is told from a heading of the same name", () => {
+  const page = (rows) => `<h1>Status</h1><h2>Red</h2><p>Our oldest line</p>
+    <table><tr><th>Line<th>Status${rows}<tr><td>Blue<td>Fine</table>`;
+  const both = page("<tr><td>Red<td>Late");
+  assert.equal(preview(both, "Status column").value, "Late Fine");
+  const watch = preview(both, "Red row");
+  assert.equal(watch.value, "Late");
+  assert.match(watch.check(page("")).error, /no longer on the page/);
+});
+
+test("a watched status may read like an error page, but not like a bot check", () => {
+  const page = (status) => `<p id="status">${status}</p>`;
+  const { check } = preview(page("Operational"), "#status");
+  for (const status of ["Under maintenance", "Error", "Service unavailable"]) {
+    assert.equal(check(page(status)).value, status);
+  }
+  assert.match(check(page("Access denied")).error, /access block/);
+  assert.match(check("<h1>502 Bad Gateway</h1>").error, /error page/);
+});
+
+test("a time of update fires when it is all that was picked", () => {
+  const page = (time) => `<p id="stamp">Updated ${time}</p>`;
+  const { message } = preview(page("10:15"), "#stamp").check(page("10:30"));
+  assert.equal(message.title, "10:15 → 10:30");
+});

@@ -5,7 +5,7 @@ import { withUnits } from "./units.js";
 import { nameKey, stemsOf } from "./words.js";
 
 const CONTEXT_CHARS = 60;
-const OUT_OF = /^ ?(?:\/|of|out of) ?$/;
+const OUT_OF = /^ ?(?:\/|(?:[a-z]{2,20}(?:s|ed) )?(?:out )?of) ?$/;
 const LINKING_WORDS = /(?: (?:is|are|was|at|now|currently|stands))+$/;
 const NONE =
   /^(?:none|zero|sold out|out of stock|(?:no|none) (?:\S+ ){0,2}(?:left|remaining))$/;

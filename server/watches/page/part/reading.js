@@ -1,6 +1,7 @@
 import { cutText, oneLine } from "../../../policy/text.js";
 import { parseJson } from "../../json/parse.js";
 import { readPage } from "../document.js";
+import { STATUS_PAGE } from "../walls.js";
 import { SelectorTooSlow } from "./css.js";
 import { lineAt, outlinePage, textIn } from "./outline.js";
 import { subjectOf } from "./subject.js";
@@ -12,7 +13,7 @@ const QUOTED_MAX_CHARS = 80;
 /**
  * A kind's reading of a response, by way of its outline. JSON is handed to the kind
  * that reads fields. A page that needs scripts is still tried, since its
- * metadata may hold a price or the stock.
+ * metadata may hold a price or the stock, and so is an outage for a watched status.
  */
 export function readOutline(response, watch, baseline, read) {
   if (!baseline && parseJson(response).document instanceof Object) {
@@ -24,14 +25,14 @@ export function readOutline(response, watch, baseline, read) {
       },
     };
   }
-  const { page, shell, unreadable } = readPage(response);
+  const { page, shell, outage, unreadable } = readPage(response);
   try {
     if (page) return read(outlinePage(page), watch, baseline);
-    const declared =
-      shell &&
-      subjectOf(watch.selector ?? "price") &&
-      read(outlinePage(shell), watch, baseline);
-    return declared && !declared.error ? declared : unreadable;
+    const standIn =
+      (subjectOf(watch.selector ?? "price") && shell) ||
+      (STATUS_PAGE.test(watch.selector) && outage);
+    const reading = standIn && read(outlinePage(standIn), watch, baseline);
+    return reading && !reading.error ? reading : unreadable;
   } catch (error) {
     if (!(error instanceof SelectorTooSlow)) throw error;
     return {

@@ -11,7 +11,7 @@ import { IN_STOCK, OUT_OF_STOCK, UNSTATED } from "./shop/stockWords.js";
 const VALUE_MAX_CHARS = 200;
 const PRODUCT_MAX_CHARS = 80;
 const BRIEF_MAX_WORDS = 4;
-const WANTED_WHEN_PICKED = ["Counter", "Token", "Timestamp"];
+const WANTED_WHEN_PICKED = ["Clock", "Counter", "Token", "Timestamp"];
 const UNCHANGED = { changed: false, message: null };
 const AWAITED_STOCK = { appears: IN_STOCK, disappears: OUT_OF_STOCK };
 

@@ -9,7 +9,8 @@ import { cleanText, cutText, isVisible, oneLine } from "./text.js";
 function webLink(text) {
   const link = URL.parse(text);
   const isWeb = link?.protocol === "http:" || link?.protocol === "https:";
-  return isWeb && link.href.length <= LINK_MAX_CHARS ? link.href : null;
+  if (!isWeb || link.href.length > LINK_MAX_CHARS) return null;
+  return link.href === `${text}/` ? text : link.href;
 }
 
 /**

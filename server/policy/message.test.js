@@ -96,3 +96,20 @@ test("a link that is not a web address is dropped and the message kept", () => {
     assert.match(warnings[0], /^url was dropped/);
   }
 });
+
+test("a link is kept as it was sent, but for the escapes that it lacks", () => {
+  const linkOf = (url) => messageOf({ title: "Done", url }).url;
+  assert.equal(linkOf("https://example.org"), "https://example.org");
+  assert.equal(linkOf("https://example.org/a b"), "https://example.org/a%20b");
+});
+
+test("every kind of terminal code is removed, and the text between is kept", () => {
+  for (const body of [
+    "\x1b[1;31mtests\x1b(B\x1b[m failed\x1b[?25h",
+    "\x1b[38:5:196mtests\x1b[0m failed\x07",
+    "\x1b]0;me@host: ~/my app\x07tests failed",
+    "\x1b]8;;https://example.org/a+(b)\x1b\\tests\x1b]8;;\x1b\\ failed",
+  ]) {
+    assert.equal(messageOf({ body }).body, "tests failed");
+  }
+});

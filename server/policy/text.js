@@ -1,13 +1,17 @@
-import { stripVTControlCharacters } from "node:util";
-
 const CUT_MARK = "…";
-// eslint-disable-next-line no-control-regex -- finding them is the point
+/* eslint-disable no-control-regex -- finding them is the point */
+// ECMA-48's three forms. Node's stripVTControlCharacters garbles links, window
+// titles and colours written with colons.
+const TERMINAL_CODES =
+  /\x1b(?:\[[0-?]*[ -/]*[@-~]|\][^\x07\x1b\n]*(?:\x07|\x1b\\)|[ -/]*[0-~])/g;
 const CONTROL_CHARACTERS = /[\0-\x08\x0b-\x1f\x7f-\x9f\ufeff]/g;
+/* eslint-enable no-control-regex */
 const graphemes = new Intl.Segmenter("en", { granularity: "grapheme" });
 
 /** Text without colour codes, control characters or mixed line endings. */
 export function cleanText(text) {
-  return stripVTControlCharacters(text)
+  return text
+    .replace(TERMINAL_CODES, "")
     .replace(/\r\n?/g, "\n")
     .replace(CONTROL_CHARACTERS, "")
     .toWellFormed()

@@ -28,13 +28,10 @@ function asFlag(value, name) {
   throw invalid(`"${name}" must be true or false.`, name);
 }
 
-function readKnown(fields) {
+function knownOf(fields) {
   const known = {};
-  for (const [given, value] of Object.entries(fields)) {
-    if (value === null || !isFieldName(given)) continue;
-    const name = given.toLowerCase();
-    known[name] = (name === "critical" ? asFlag : asText)(value, name);
-  }
+  for (const [name, value] of Object.entries(fields))
+    if (value !== null && isFieldName(name)) known[name.toLowerCase()] = value;
   return known;
 }
 
@@ -43,8 +40,12 @@ function readKnown(fields) {
  * The query fills in what `fields` leaves out; other names are ignored.
  */
 export function pickFields(fields, query = {}) {
-  const known = { ...readKnown(query), ...readKnown(fields) };
-  const { title = "", url = "", critical = false } = known;
-  const body = known[BODY_NAMES.find((name) => known[name])] ?? "";
-  return { title, body, url, critical };
+  const known = { ...knownOf(query), ...knownOf(fields) };
+  const textOf = (name) => asText(known[name] ?? "", name);
+  return {
+    title: textOf("title"),
+    body: textOf(BODY_NAMES.find(textOf) ?? "body"),
+    url: textOf("url"),
+    critical: asFlag(known.critical ?? false, "critical"),
+  };
 }

@@ -3,12 +3,22 @@ import { isObject, parseJson } from "./json.js";
 import { decodeText, isBinary, readContentType } from "./text.js";
 
 const STARTS_LIKE_JSON = /^\s*[{[]/;
+// In JSON, a quote after a letter always ends a string.
+const LONG_INTEGER_FIELD = /"(?<=\w"):\s*(-?\d{16,})(?=\s*[,}])/g;
+
+/** A 64-bit id is read as text, since a number would change its last digits. */
+function payloadOf(json) {
+  const exact = json.replace(LONG_INTEGER_FIELD, (field, digits) =>
+    Number.isSafeInteger(Number(digits)) ? field : `":"${digits}"`,
+  );
+  return parseJson(exact).value;
+}
 
 /** GitHub and Slack clients wrap their JSON in `payload`, Uptime Kuma in `data`. */
 function unwrap(fields) {
   const wrapped = fields.payload ?? fields.data;
   if (!wrapped || Object.keys(fields).length > 1) return fields;
-  const { value } = parseJson(wrapped);
+  const value = payloadOf(wrapped);
   return isObject(value) ? value : fields;
 }
 
@@ -22,7 +32,7 @@ export async function readHook(bytes, contentType) {
   }
   const text = decodeText(bytes, charset);
   if (isBinary(text)) return `${bytes.length} bytes that are not text`;
-  if (STARTS_LIKE_JSON.test(text)) return parseJson(text).value ?? text;
+  if (STARTS_LIKE_JSON.test(text)) return payloadOf(text) ?? text;
   if (format === "form" && startsLikeForm(text)) {
     return unwrap(parseForm(text, charset));
   }

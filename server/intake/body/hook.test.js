@@ -19,6 +19,16 @@ for (const [name, text, type, expected] of [
     { text: "R&D at 5%" },
   ],
   ["a plain form", "status=up&data=7", FORM, { status: "up", data: "7" }],
+  [
+    "ids too long for a number",
+    String.raw`{"id": 820982911946154508, "us": 1799285653363000, "quoted": "{\"id\":820982911946154508}"}`,
+    "application/json",
+    {
+      id: "820982911946154508",
+      us: 1799285653363000,
+      quoted: '{"id":820982911946154508}',
+    },
+  ],
   ["broken JSON", '{"a":', "application/json", '{"a":'],
   ["XML", "<up/>", "application/xml", "<up/>"],
   ["bytes", [0, 0xff], "application/zip", "2 bytes that are not text"],

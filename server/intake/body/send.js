@@ -15,8 +15,20 @@ const MEANT_AS_JSON = new RegExp(
   String.raw`^\s*'?\{\s*(?:\\?"|\}\s*$|'?(?:${FIELD_NAMES.join("|")})'?\s*:)`,
   "i",
 );
+const HAS_TEXT_KEY = new RegExp(
+  String.raw`\b(?:${TEXT_NAMES.join("|")})\\?["']?\s*:`,
+  "i",
+);
 const NAMES_TEXT_FIELD = new RegExp(`(?:^|&)(?:${TEXT_NAMES.join("|")})=`, "i");
 const ONLY_OTHER_FIELDS = /^(?:url|critical)=\S*$/i;
+
+/** What is declared plain text stays so, unless it names a title or a body. */
+function isSendJson(text, format) {
+  return (
+    format === "json" ||
+    (MEANT_AS_JSON.test(text) && (format !== "text" || HAS_TEXT_KEY.test(text)))
+  );
+}
 
 function isSendForm(text) {
   return (
@@ -48,7 +60,7 @@ function readJsonFields(text, declared) {
 /** Goes by the text itself, because curl calls whatever it is given a form. */
 function readNamedFields(text, { format, charset }) {
   if (text.trim() === "") return null;
-  if (format === "json" || MEANT_AS_JSON.test(text)) {
+  if (isSendJson(text, format)) {
     return readJsonFields(text, format === "json");
   }
   if (format === "form" && isSendForm(text)) {

@@ -55,6 +55,7 @@ for (const [text, expected] of [
   ['{"title":"a=b&c","critical":"1"}', { title: "a=b&c", critical: true }],
   ['\ufeff {"Title":"Hi","text":"there"}\r\n', { title: "Hi", body: "there" }],
   ['{"title":null,"body":"","message":"x","critical":null}', { body: "x" }],
+  ['{"body":"x","message":{"id":1},"text":5}', { body: "x" }],
 ]) {
   test(`curl -d ${JSON.stringify(text)} gives its fields`, () => {
     assert.deepEqual(read(text).fields, { ...BLANK, ...expected });
@@ -82,6 +83,12 @@ for (const [text, type, message, field] of [
       ...(field && { field }),
     }));
 }
+
+test("declared plain text is read as JSON only if it names a title or a body", () => {
+  for (const body of ['{"level":"error","msg":"x"}', '{"job": 4} failed'])
+    assert.deepEqual(read(body, "text/plain").fields, { ...BLANK, body });
+  assert.equal(read('{"job":4,"title":"x"}', "text/plain").fields.title, "x");
+});
 
 test("an error about broken JSON does not quote it", () => {
   assert.throws(

@@ -27,6 +27,7 @@ import {
   schemaRefusal,
 } from "./platform/http/validation.js";
 import { webApp } from "./platform/http/webApp.js";
+import { acceptWholeAnswers } from "./platform/http/wholeAnswers.js";
 import { VERSION } from "./platform/version.js";
 import { sourceRoutes } from "./sources/routes.js";
 import { watchRoutes } from "./watches/routes.js";
@@ -48,6 +49,7 @@ const OWNER_FEATURES = [
 /** Every route in here needs a sign-in, unless its config says `public`. */
 async function ownerApi(app) {
   acceptJsonBodies(app);
+  acceptWholeAnswers(app);
   app.decorateRequest("owner", null);
   app.addHook("onRoute", (route) => {
     route.schema = {

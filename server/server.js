@@ -37,6 +37,8 @@ export async function startServer(config, standIns) {
     logController: new LogController({ disableRequestLogging: true }),
     childLoggerFactory: (logger) => logger,
     frameworkErrors: answerError,
+    // "$INBOX_URL/send" has two slashes when the variable ends in one.
+    routerOptions: { ignoreDuplicateSlashes: true, maxParamLength: 1000 },
     http: {
       IncomingMessage: UpgradeOnlyLive,
       headersTimeout: 10 * SECOND_MS,

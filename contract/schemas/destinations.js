@@ -33,6 +33,7 @@ export const destinationCode = input({ code }, ["code"]);
 
 export const destination = output({
   id,
+  userId: id,
   kind,
   target: text,
   paused: flag,

@@ -16,6 +16,7 @@ import {
 
 export const card = output({
   id,
+  userId: id,
   sourceId: orNull(id),
   watchId: orNull(id),
   sourceName: text,
@@ -24,6 +25,7 @@ export const card = output({
   url: orNull(text),
   critical: flag,
   event: orNull(text),
+  groupKey: text,
   count: integer,
   firstAt: time,
   lastAt: time,
@@ -38,6 +40,7 @@ const deliveries = listOf(
   output({
     id,
     destinationId: id,
+    notificationId: orNull(id),
     digestId: orNull(id),
     kind: oneOf(DESTINATION_KINDS),
     label: text,

@@ -84,6 +84,7 @@ export const rotation = input({
 
 export const source = output({
   id,
+  userId: id,
   ...choices,
   kind: oneOf(SOURCE_KINDS),
   keyPrefix: text,

@@ -14,6 +14,7 @@ export async function deliveryStatuses(
     .select(
       "deliveries.id",
       "destinationId",
+      "notificationId",
       "digestId",
       "kind",
       { label: "target" },

@@ -3,6 +3,7 @@ import { toIso } from "../platform/clock.js";
 export function presentCard(row) {
   return {
     id: row.id,
+    userId: row.userId,
     sourceId: row.sourceId,
     watchId: row.watchId,
     sourceName: row.sourceName,
@@ -11,6 +12,7 @@ export function presentCard(row) {
     url: row.url,
     critical: Boolean(row.critical),
     event: row.event,
+    groupKey: row.groupKey,
     count: row.count,
     firstAt: toIso(row.firstAt),
     lastAt: toIso(row.lastAt),

@@ -19,7 +19,9 @@ async function refuseMethod(request, reply) {
 /** Link previews and crawlers fetch any address they see, so only POST acts. */
 function postOnly(app, url, options) {
   // The schemas only document: the readers take more than they can describe.
-  app.post(url, { validatorCompiler: () => () => true, ...options });
+  const route = { validatorCompiler: () => () => true, ...options };
+  app.post(url, route);
+  app.post(`${url}/`, { ...route, schema: { ...route.schema, hide: true } });
   app.route({
     method: ["GET", "PUT", "PATCH", "DELETE"],
     url,

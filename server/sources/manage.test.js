@@ -22,6 +22,7 @@ test("a new source is a Banner token with every option off", async (t) => {
     expectEveryMin: null,
     revoked: false,
     signed: false,
+    userId: owner.user.id,
     lastSeenAt: null,
     oldKey: null,
   });

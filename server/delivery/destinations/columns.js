@@ -2,6 +2,7 @@ import { isIP } from "node:net";
 import { addressOf } from "@webhook-inbox/contract/schemas/destinations";
 import { normaliseEmail } from "../../accounts/users.js";
 import { invalid } from "../../platform/errors.js";
+import { newId } from "../../platform/ids.js";
 import { createAddressPolicy } from "../../platform/outbound/addresses.js";
 import { OutboundError } from "../../platform/outbound/errors.js";
 import {
@@ -22,13 +23,11 @@ const notAnAddress = (kind) =>
 
 function deviceColumns(
   { secrets },
-  { kind, target = "", deviceToken, allowed },
+  { kind, target = "", deviceToken: given, allowed },
 ) {
-  if (!deviceToken || deviceToken !== cleanText(deviceToken))
-    throw invalid(
-      `A ${kind} needs a deviceToken of plain text.`,
-      "deviceToken",
-    );
+  const deviceToken = given ?? newId();
+  if (deviceToken !== cleanText(deviceToken))
+    throw invalid("deviceToken must be plain text.", "deviceToken");
   const name = cutText(oneLine(cleanText(target)), DEVICE_NAME_MAX_CHARS);
   return {
     target: name || UNNAMED[kind],

@@ -7,6 +7,7 @@ import {
   statusesOf,
 } from "../../testing/deliveries.js";
 import { startWithSource } from "../../testing/server.js";
+import { connectLive } from "../../testing/socket.js";
 import { destinationColumns } from "./columns.js";
 
 const PHONE = { kind: "phone", target: "Pixel", deviceToken: "phone-token" };
@@ -32,6 +33,7 @@ test("a device that registers again keeps its place and its pause", async (t) =>
       allowed: true,
       state: "ready",
       lastError: null,
+      userId: owner.user.id,
     },
   ]);
 });
@@ -136,7 +138,7 @@ test("a bad destination is refused by its field, and nothing is stored", async (
   const { owner } = await startWithSource(t);
   const cases = [
     [{ kind: "pigeon", target: "roof" }, "kind"],
-    [{ kind: "phone", target: "Pixel" }, "deviceToken"],
+    [{ ...PHONE, deviceToken: "\u0007" }, "deviceToken"],
     [{ kind: "email" }, "target"],
     [{ kind: "email", target: "a@example.org, b@example.org" }, "target"],
     [{ kind: "email", target: "a@example.org\nBcc: b@example.org" }, "target"],
@@ -201,4 +203,12 @@ test("parallel requests cannot pass the limit on destinations", async (t) => {
     ),
   );
   assert.equal(answers.filter(({ status }) => status === 422).length, 3);
+});
+
+test("a device that brings no token is given one to connect with", async (t) => {
+  const { server, owner, source } = await startWithSource(t);
+  const { deviceToken } = await owner.post("/destinations", { kind: "phone" });
+  const phone = await connectLive(t, server, owner, { deviceToken });
+  await source.send({ title: "Done" });
+  assert.equal((await phone.next("alert")).title, "Done");
 });

@@ -24,5 +24,8 @@ export function acceptJsonBodies(app) {
     if (request.url.includes("%00"))
       throw invalid("The address holds a NUL character.");
     request.body ??= {};
+    // A script's unset variable gives `?sourceId=`, which filters nothing.
+    for (const [name, value] of Object.entries(request.query))
+      if (value === "") delete request.query[name];
   });
 }

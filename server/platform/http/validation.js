@@ -27,6 +27,7 @@ const COMPLAINTS = {
       .flat()
       .map((type) => TYPE_NAMES[type])
       .join(" or ")}`,
+  format: () => "must be a time with its zone, such as 2027-01-31T07:00:00Z",
   pattern: ({ parentSchema }) =>
     parentSchema.description && `must be ${parentSchema.description}`,
 };

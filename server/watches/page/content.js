@@ -19,9 +19,10 @@ function marginZoneOf({ text, element }, isFooter) {
     MASTHEAD_DATE.test(text) ||
     BOAST.test(text) ||
     (isFooter && SITE_VERSION.test(text));
-  // A sentence at the top may be a notice. At the foot it is the site's blurb.
-  const mayInform =
-    /[\d:]/.test(text) || (!isFooter && text.length > CAPTION_MAX_CHARS);
+  // A heading or a sentence at the top may be a notice. At the foot it is the site's blurb.
+  const isProminent =
+    /^h[1-3]$/.test(element.name) || text.length > CAPTION_MAX_CHARS;
+  const mayInform = /[\d:]/.test(text) || (!isFooter && isProminent);
   return mayInform && !isFurniture ? null : "margin";
 }
 

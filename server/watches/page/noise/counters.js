@@ -37,6 +37,8 @@ const ALLOWANCE =
 const FEW_VISITORS =
   /(?<![\d.,] ?)\d\d? (?:visit|besucher|hits,)|(?:visit|besucher)\w*[ :|(]{1,4}\d\d?(?![., ]?\d|[km])/i;
 const ROUND = /(?:[05]00|^\d00|0k|^\dm)$/i;
+const SOLD_BY_PLANS =
+  /(?:page ?view|visit|download|subscriber|besucher|abonné)[^:]*$/i;
 const SENTENCE = /(?:\p{L}{2} \p{L}.*){2}[.!]$/u;
 const FEEDBACK =
   finderOf(`(?:found|was) (?:this|it)(?: \\w+)? (?:helpful|useful), trouvée?s? .{0,20}utile,
@@ -45,7 +47,7 @@ const FEEDBACK =
 
 const isTally = ({ span, line }) =>
   line.length <= LABEL_LINE_MAX_CHARS &&
-  !ROUND.test(span) &&
+  !(ROUND.test(span) && SOLD_BY_PLANS.test(line)) &&
   !FEW_VISITORS.test(line) &&
   !ALLOWANCE.test(line) &&
   !SENTENCE.test(line);
@@ -57,7 +59,7 @@ export const COUNTER_RULES = [
       isTally({ ...found, span: found.span.replace(/ \D+$/, "") }),
   },
   {
-    pattern: `${EDGE}${TALLIED} ?[:：(|] ?(?:\\| )?(${COUNT})(?![:/%-]| ?[a-z]{2,}(?![a-z]*:))`,
+    pattern: `${EDGE}${TALLIED}(?: count(?:er)?| today| so far)? ?[:：(|] ?(?:\\| )?(${COUNT})(?![:/%-]| ?[a-z]{2,}(?![a-z]*:))`,
     applies: isTally,
   },
   {

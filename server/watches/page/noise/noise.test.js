@@ -34,6 +34,8 @@ const NOISE = {
     "<table><tr><th>Last updated</th><td>{10:00|10:05}</td></tr></table>",
   ],
   Timestamp: [
+    "Now: {2026-03-01T10:00:02.511Z|2026-03-01T10:05:07.003Z}",
+    "Served at {10:00:02|10:05:07}",
     "{2026-03-01 10:00:02|2026-03-02 10:05:07} UTC",
     "{2026-03-01T10:00:02.511Z|2026-03-01T10:05:07.003Z}",
     "{Mon, 02 Mar 2026 10:00:41|Tue, 03 Mar 2026 10:07:00} GMT",
@@ -48,6 +50,8 @@ const NOISE = {
     "{999 views|1.2K views}",
     "{1 comment|2 comments}",
     "Views: {812|813}",
+    "Visitor count: {1000|1001}",
+    "{100|101} likes",
     "<span>14/01/2026</span><span>{2.3k|2.4k} views</span>",
     "{No comments|1 comment}",
     "{1,199|1,200} views",
@@ -120,6 +124,8 @@ const CHANGES = [
   "2026-03-01 {19:30:00|20:00:00} UTC",
   "Last backup: 2026-03-0{1 03:12:45|2 03:11:09}",
   "Debt:<br>{314159265358|314159265999}",
+  "Served at {8|9}:30",
+  "Time: {2:14:07|2:13:51}",
   "Next update: {10|14}:00",
   "As of 10:00, {12|13} roads are closed.",
   "As of 1 March 2026 10:00, {2011|2012} homes are dark.",
@@ -234,4 +240,10 @@ test("a promotion beside the content is ignored, however short the content", () 
   ]) {
     assert.equal(compareVersions(template).changed, false, template);
   }
+});
+
+test("a heading in the page's header is content", () => {
+  const template =
+    "<header><h2>{Spring|Summer} term</h2></header><p>Welcome</p>";
+  assert.equal(compareVersions(template).message.title, "Spring → Summer");
 });

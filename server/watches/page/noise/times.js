@@ -76,6 +76,12 @@ export const TIME_RULES = [
   },
   {
     reason: "Timestamp",
+    pattern: String.raw`^(?:now|time(?=.{18})|(?:served|loaded) at)\b`,
+    needs: UNPLANNED_TIME,
+    spanAfter: momentAt,
+  },
+  {
+    reason: "Timestamp",
     pattern: "^(?=.{15,45}$).",
     needs: UNPLANNED_TIME,
     spanAfter(line) {

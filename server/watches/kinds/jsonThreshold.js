@@ -5,6 +5,7 @@ import { fieldsAt, fieldsHolding, fieldsNamed } from "../json/fields.js";
 import { parseJson } from "../json/parse.js";
 import { readPage } from "../page/document.js";
 import { findNumbers } from "../page/numbers.js";
+import { mayMeanAnyNumber } from "../page/part/subject.js";
 import {
   compareThreshold,
   describeThreshold,
@@ -80,7 +81,11 @@ function readOtherThanJson(response, watch, baseline) {
 function findFields(document, watch) {
   if (!watch.jsonPath) return usableFields(document, watch);
   const exact = fieldsAt(document, watch.jsonPath);
-  return exact.length > 0 ? exact : fieldsNamed(document, watch.jsonPath);
+  const named =
+    exact.length > 0 ? exact : fieldsNamed(document, watch.jsonPath);
+  return named.length === 0 && mayMeanAnyNumber(watch.jsonPath)
+    ? usableFields(document, watch)
+    : named;
 }
 
 function usableFields(document, watch) {

@@ -118,3 +118,8 @@ test("every field on offer can be chosen", () => {
     { seed: 1, numRuns: 500 },
   );
 });
+
+test("“value” is the field of that name, or else the only number", () => {
+  assert.equal(watching("value")(answer({ id: 3, value: 42 })).value, "42");
+  assert.equal(watching("value")(answer({ depth: 7 })).value, "7");
+});

@@ -126,3 +126,10 @@ test("the preview warns of a doubtful separator and a condition that holds", () 
   const { warnings } = watchNumber("<p>Rate: 3.350</p>", "Rate", 5);
   assert.match(warnings.join(" "), /read as 3\.35\..*already holds/);
 });
+
+test("“value” is the number so labelled, or else the only one besides dates and times", () => {
+  assert.equal(watchNumber("<p>Value: 42<p>Sensor 3", "value").value, "42");
+  const page = (count) =>
+    `<p>${count} views<p>Updated 5 minutes ago<p>© 2027 Acme`;
+  assert.equal(watchNumber(page(41), "value").check(page(42)).value, "42");
+});

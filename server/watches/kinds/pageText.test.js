@@ -23,6 +23,7 @@ for (const [text, html, value] of [
   ["在庫あり", "<p>この商品は在庫ありです</p>", "present"],
   ["$5.00 (net)", "<p>Now $5.00 (net)</p>", "present"],
   ["ticket", "<p>Tickets</p>", "present"],
+  ["2.0", "<p>Get v2.0</p>", "present"],
   ["available", "<p>Unavailable</p>", "absent"],
   ["in stock", "<p>Not <b>in stock</b></p>", "absent"],
   ["5 left", "<p>15 left</p>", "absent"],

@@ -38,8 +38,9 @@ export function searchPage(page, words) {
   const nearMiss = new RegExp(loose).exec(folded);
   if (!nearMiss) return { isPresent: false, excerpt: null };
 
+  // Version 2.0 is also written "v2.0".
   const whole = new RegExp(
-    `${EDGE}(?=${loose})(?<!${NEGATION}[ -])${loose}(?:(?<=[a-z]{4})s)?${EDGE}`,
+    `${EDGE}(?:v(?=\\d))?(?=${loose})(?<!${NEGATION}[ -])${loose}(?:(?<=[a-z]{4})s)?${EDGE}`,
   );
   const match = whole.exec(folded);
   if (match) return { isPresent: true, excerpt: excerptAt(page.text, match) };

@@ -1,14 +1,17 @@
-import { amountsOn } from "./amounts.js";
+import { spanFinder } from "../noise/spans.js";
+import { LISTING_AMOUNTS, amountsOn } from "./amounts.js";
 import { findPart } from "./find.js";
 import { EXACT_WAYS, locate } from "./locate.js";
+import { lineAt } from "./outline.js";
 import { areOne, numbersIn } from "./partNumbers.js";
 import { isProductPage } from "./shop/price.js";
 import { isElsewhere } from "./shop/product.js";
 import { stockOn } from "./shop/stock.js";
 import { OUT_OF_STOCK } from "./shop/stockWords.js";
-import { subjectOf } from "./subject.js";
+import { mayMeanAnyNumber, subjectOf } from "./subject.js";
 import { valueIn, withUnits } from "./units.js";
 
+const FURNITURE_MAX_CHARS = 200;
 const COUNTS_STOCK = /^ (?:\S+ )?(?:in stock|left|remaining|available)/i;
 // "In stock, ships in 2 days" has the word and a number, but no count.
 const LABELLING_WAYS = [...EXACT_WAYS, "labelStems", "textStems", "fieldWords"];
@@ -23,6 +26,8 @@ export function findNumber(outline, selector, memory) {
     ? memory.name
     : (selector ?? (isProductPage(outline) ? "price" : null));
   const { amounts, remember } = numbersFor(outline, name, memory?.part);
+  if (!memory && amounts.length === 0 && mayMeanAnyNumber(name))
+    return findNumber(outline, null);
   if (!areOne(amounts)) return { rivals: amounts };
   const [amount] = amounts;
   const unit = memory?.unit ?? amount.unit;
@@ -37,7 +42,12 @@ export function findNumber(outline, selector, memory) {
 
 function numbersFor(outline, name, memory) {
   if (!name) {
-    const own = amountsOn(outline).filter((a) => !isElsewhere(outline, a));
+    const own = amountsOn(outline)
+      .filter((amount) => !isElsewhere(outline, amount))
+      .filter(
+        (amount, index) =>
+          index >= LISTING_AMOUNTS || !isFurniture(outline, amount),
+      );
     return { amounts: withUnits(outline, own) };
   }
   if (subjectOf(name) === "stock") return stockCount(outline, name, memory);
@@ -50,6 +60,19 @@ function numbersFor(outline, name, memory) {
     return { amounts, remember };
   }
   return memory || subjectOf(name) ? { amounts: [] } : numbersAt(outline, name);
+}
+
+/** "© 2026" and "5 minutes ago" are nobody's number, but a counter may be. */
+function isFurniture(outline, { start }) {
+  const line = lineAt(outline, start);
+  const place = start - line.start;
+  return (
+    line.text.length <= FURNITURE_MAX_CHARS &&
+    spanFinder()([line], 0).some(
+      (span) =>
+        span.reason !== "Counter" && span.start <= place && place < span.end,
+    )
+  );
 }
 
 /** Shops reword the count as it falls: "9 in stock", "Only 2 left", "Sold out". */

@@ -18,3 +18,7 @@ export function pricedThing(selector) {
   const match = PRICE_OF.exec(selector);
   return match?.[1] ?? match?.[2];
 }
+
+/** "The value" means the only number, where nothing bears that name. */
+export const mayMeanAnyNumber = (name) =>
+  /^(?:number|value|amount|count|counter)$/i.test(name);

@@ -38,9 +38,15 @@ const price = {
   agree: agreeOnValue,
   compare(baseline, reading, watch) {
     const [before, after] = [Number(baseline.value), Number(reading.value)];
-    if (before === after) return UNCHANGED;
+    const signs = [baseline, reading].flatMap(
+      ({ state }) => state.text.match(/\p{Sc}/u) ?? [],
+    );
+    const isNewCurrency = new Set(signs).size > 1;
+    if (before === after && !isNewCurrency) return UNCHANGED;
     const change = `${baseline.state.text} → ${reading.state.text}`;
-    const step = `${after < before ? "Down" : "Up"} by ${priceDigits(Number(Math.abs(after - before).toFixed(6)))}`;
+    const step = isNewCurrency
+      ? "The currency changed"
+      : `${after < before ? "Down" : "Up"} by ${priceDigits(Number(Math.abs(after - before).toFixed(6)))}`;
     return {
       changed: true,
       message: {

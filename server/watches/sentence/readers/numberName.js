@@ -28,7 +28,7 @@ export function numberAt(clause, subject) {
     labelledName(terms);
   if (isJson(clause) || mentionsApi(terms))
     return { kind: "json_threshold", jsonPath: name };
-  const isUnnamed = /^(?:number|value|amount|figure)$/i.test(name);
+  const isUnnamed = /^(?:number|figure)$/i.test(name);
   return { kind: "number_threshold", selector: isUnnamed ? null : name };
 }
 

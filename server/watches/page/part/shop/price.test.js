@@ -187,3 +187,8 @@ test("a new sum is the price only if nothing calls it something else", () => {
     assert.equal(after(`<p>${own}`).value, "10", own);
   }
 });
+
+test("the same sum in another currency is a change", () => {
+  const { message } = watchPrice(shopPage("<p>$25")).check(shopPage("<p>€25"));
+  assert.match(message.body, /^\$25 → €25\. The currency changed/);
+});

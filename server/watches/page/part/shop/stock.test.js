@@ -85,3 +85,15 @@ test("a falling count is no change of stock", () => {
 test("the preview warns when it is in stock already", () => {
   assert.match(watchStock(BUY, "appears").warnings[0], /in stock already/);
 });
+
+test("a labelled count is stock, so only its return is told to someone waiting for it", () => {
+  const page = (count) => shopPage(`<p>Stock: ${count}</p>`);
+  const { check } = watchHtml(pagePart, page(5), {
+    selector: "stock",
+    direction: "appears",
+  });
+  assert.deepEqual(
+    [4, 0, 9].map((count) => check(page(count)).message?.title),
+    [undefined, undefined, "Out of stock → In stock"],
+  );
+});

@@ -9,6 +9,8 @@ export const FEATURE_UNAVAILABLE =
   /^(?!item|product|stock|ticket|now |[a-z]+ly )[a-z]+ (?:is )?(?:not |un)available/;
 const NONE_IN_STOCK =
   /(?:stock|available|availability): ?(?:0|no|none)[.!]?$|^(?:0|no|none) (?:[a-z]+ )?(?:left|remaining|available)(?: in stock)?[.!]?$/;
+const SOME_IN_STOCK =
+  /(?:stock|available|availability): ?(?:[1-9]\d*\+?(?: units?| items?| pcs)?|yes)[.!]?$/;
 /** These speak of stock only on their own: not in "Available in three colours". */
 const BARE_IN_STOCK =
   /(?:^|: )(?:\d+ )?(?:(?:tickets|seats|units|items) )?(?:available|verfügbar|disponibles?|disponibile|disponível|beschikbaar|dostępny|διαθέσιμο|tersedia|متوفر|موجود)[.!]?$|(?:^|\bonly )[1-9]\d* (?:(?:ticket|seat|unit|item|piece)s? )?(?:left|remaining)/;
@@ -27,5 +29,6 @@ export function levelSaidBy(text) {
   const own = words.replace(OTHER_SUBJECT, "");
   if (WAITING_LIST.test(own) || NONE_IN_STOCK.test(own)) return OUT_OF_STOCK;
   const said = [...STOCK_WORDING].find(([, wording]) => wording.test(own));
-  return said?.[0] ?? (BARE_IN_STOCK.test(own) ? IN_STOCK : null);
+  const isImplied = BARE_IN_STOCK.test(own) || SOME_IN_STOCK.test(own);
+  return said?.[0] ?? (isImplied ? IN_STOCK : null);
 }

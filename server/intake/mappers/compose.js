@@ -3,14 +3,20 @@ import {
   BODY_MAX_CHARS,
   TITLE_MAX_CHARS,
 } from "@webhook-inbox/contract/limits";
-import { cutText, foldText, oneLine } from "../../policy/text.js";
+import {
+  cleanText,
+  cutText,
+  foldText,
+  isVisible,
+  oneLine,
+} from "../../policy/text.js";
 import { capitalised, joined, words } from "./wording.js";
 
 const WHAT_MAX_CHARS = 60;
 const PLACE_MIN_CHARS = 30;
 const FINGERPRINT_CHARS = 6;
 
-const tidy = (part) => oneLine(words(part).slice(0, BODY_MAX_CHARS));
+const tidy = (part) => oneLine(cleanText(words(part).slice(0, BODY_MAX_CHARS)));
 
 const titleOf = (what, subject, place) =>
   words(joined([what, subject], ": "), place && `(${place})`);
@@ -42,18 +48,23 @@ function shortTitleOf(what, subject, place) {
 const isWebLink = (link) =>
   typeof link === "string" && /^https?:\/\/./i.test(link);
 
-/** A mapper's description as a message titled "What: subject (place)". */
+/**
+ * A mapper's description as a message titled "What: subject (place)", or null
+ * when it found nothing in the payload to tell.
+ */
 export function composeCard({ lines = [], links = [], event, ...parts }) {
   const what = capitalised(tidy(parts.what));
   const subject = tidy(parts.subject);
-  if (!what && !subject) return null;
+  if (!isVisible(what + subject)) return null;
   const place = parts.place === parts.subject ? "" : tidy(parts.place);
   const whole = titleOf(what, subject, place);
   const title =
     whole.length > TITLE_MAX_CHARS ? shortTitleOf(what, subject, place) : whole;
+  const body = joined([!title.includes(subject) && subject, ...lines], "\n");
+  if (!subject && !place && !body) return null;
   return {
     title,
-    body: joined([!title.includes(subject) && subject, ...lines], "\n"),
+    body,
     url: links.find(isWebLink),
     event: tidy(event),
   };

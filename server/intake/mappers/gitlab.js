@@ -29,8 +29,8 @@ const PAST_TENSE = new Map(
 const pastTense = (action) => PAST_TENSE.get(action) ?? spoken(action);
 const homeOf = ({ project, repository }) =>
   project?.web_url ?? repository?.homepage;
-const pageOf = (payload, path) =>
-  homeOf(payload) && `${homeOf(payload)}/-/${path}`;
+const pageOf = (payload, section, id) =>
+  homeOf(payload) && prefixed(`${homeOf(payload)}/-/${section}/`, id);
 
 /** "merge request !3" or "issue #7", as GitLab writes them. */
 const numbered = (kind, { iid }) =>
@@ -61,7 +61,7 @@ function targetOf(payload) {
 
 const describeRefChange = (push) => ({
   ...describePush(push),
-  links: [push.checkout_sha && pageOf(push, `commits/${push.checkout_sha}`)],
+  links: [pageOf(push, "commits", push.checkout_sha)],
 });
 
 /** Issues, merge requests, wiki pages and any kind shaped like them. */
@@ -146,7 +146,7 @@ const KINDS = new Map(
             failed?.map(({ name }) => name),
           ),
         ],
-        links: [pipeline.url, pageOf(payload, `pipelines/${pipeline.id}`)],
+        links: [pipeline.url, pageOf(payload, "pipelines", pipeline.id)],
       };
     },
     build: (job) => ({
@@ -159,7 +159,7 @@ const KINDS = new Map(
         job.build_status === "failed" &&
           labelled("Reason", spoken(job.build_failure_reason)),
       ],
-      links: [pageOf(job, `jobs/${job.build_id}`)],
+      links: [pageOf(job, "jobs", job.build_id)],
     }),
     deployment: (deployment) => ({
       what: words("Deployment", outcomeOf(deployment.status)),

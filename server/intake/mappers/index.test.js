@@ -23,10 +23,15 @@ test("an unknown payload gives the generic card", () => {
 });
 
 test("a payload that its mapper cannot read gives the generic card", () => {
-  assert.equal(
-    cardOf({ ref: 7 }, { "x-github-event": "push" }).title,
-    "Webhook from Shop",
-  );
+  for (const [payload, headers] of [
+    [{ ref: 7 }, { "x-github-event": "push" }],
+    [{ action: "opened", issue: null }, { "x-github-event": "issues" }],
+    [{ total: 3 }, { "x-github-event": "new_event" }],
+    [{ data: {} }, { "sentry-hook-resource": "issue" }],
+    [{ text: "\x1b[0m\u200b" }],
+  ]) {
+    assert.equal(cardOf(payload, headers).title, "Webhook from Shop");
+  }
 });
 
 test("the generic body is what printing the whole payload would have given", () => {

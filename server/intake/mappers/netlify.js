@@ -23,7 +23,7 @@ function describeDeploy(deploy, header) {
     ],
     links: [
       deploy.state === "ready" && deploy.deploy_ssl_url,
-      deploy.admin_url && `${deploy.admin_url}/deploys/${deploy.id}`,
+      deploy.admin_url && prefixed(`${deploy.admin_url}/deploys/`, deploy.id),
       deploy.url,
     ],
     event,

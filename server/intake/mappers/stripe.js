@@ -51,8 +51,11 @@ const dayOf = (seconds) =>
 
 function dashboardLink({ id, livemode }, object) {
   const page = object.id && DASHBOARD_PAGES.get(object.object);
-  const path = page ? `${page}/${object.id}` : `events/${id}`;
-  return `https://dashboard.stripe.com/${livemode ? "" : "test/"}${path}`;
+  const path = page ? prefixed(`${page}/`, object.id) : prefixed("events/", id);
+  return prefixed(
+    `https://dashboard.stripe.com/${livemode ? "" : "test/"}`,
+    path,
+  );
 }
 
 function detailsOf(object, plan) {

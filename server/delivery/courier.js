@@ -10,7 +10,7 @@ import {
 import { dueFor } from "./pending.js";
 import { rowsWithIds } from "./settle.js";
 
-// Outlasts a round. After a crash, this is how long its destinations wait.
+// Outlasts a round. Other processes wait this long for one that has crashed.
 const LEASE_MS = 2 * FETCH_TIMEOUT_MS;
 // Small enough that sends are answered promptly between passes.
 const CLAIMS_PER_PASS = 100;
@@ -84,16 +84,28 @@ async function serveDestination(services, settle, destination) {
   }
 }
 
+/** A rest that Retry-After asked for is kept, unless it is as short as a lease. */
+function endLeases({ db, clock }, kind) {
+  return db("destinations")
+    .where({ kind })
+    .whereBetween("leasedUntil", [clock.now(), clock.now() + LEASE_MS])
+    .update({ leasedUntil: 0 });
+}
+
 /**
  * The job that delivers to one kind of destination. It leases destinations
  * rather than deliveries, so a slow one with a long queue takes up one place.
  * `onRoom` is called whenever a place comes free.
  */
 export function createCourier(services, settle, kind, onRoom) {
-  const { db, clock, jobs } = services;
+  const { db, clock, jobs, config } = services;
   let room = CHANNELS[kind].destinationsAtOnce;
+  // SQLite has one server, so a lease that it finds at its start is a dead one's.
+  let mayHaveDeadLeases = !config.databaseUrl;
 
   return async function pass() {
+    if (mayHaveDeadLeases) await endLeases(services, kind);
+    mayHaveDeadLeases = false;
     const now = clock.now();
     const due = db("destinations")
       .where({ kind })

@@ -158,8 +158,8 @@ test("a destination that hangs delays no other, and a shutdown costs it no attem
   assert.deepEqual([status, attempts], ["sent", 1]);
 });
 
-test("what a killed process was delivering is left alone for its lease, then sent again", async (t) => {
-  const server = await startTestServer(t, { now: Date.now() });
+/** Kills a process on `server`'s database in mid-delivery, and gives the receiver. */
+async function crashWhileDelivering(t, server) {
   const { dataDir, databaseUrl, secretKey } = server.services.config;
   const doomed = await startProcess({
     DATA_DIR: dataDir,
@@ -174,10 +174,28 @@ test("what a killed process was delivering is left alone for its lease, then sen
   await (await owner.addSource()).send({ title: "Disk full" });
   await arrived;
   await doomed.stop("SIGKILL");
+  return hook;
+}
+
+test("what another process was delivering is left alone for its lease, then sent again", async (t) => {
+  const server = await startTestServer(t, { now: Date.now() });
+  await server.runJobs();
+  const hook = await crashWhileDelivering(t, server);
 
   await server.moveTo(Date.now());
   assert.equal(hook.requests.length, 1);
   await server.advance(MINUTE_MS);
+  const [id] = idsOf(hook);
+  assert.deepEqual(idsOf(hook), [id, id]);
+});
+
+test("a lone server that was killed in mid-delivery sends again as it starts", async (t) => {
+  const server = await startTestServer(t, { env: { DATABASE_URL: "" } });
+  await server.stop();
+  const hook = await crashWhileDelivering(t, server);
+
+  await server.restart();
+  await server.moveTo(Date.now());
   const [id] = idsOf(hook);
   assert.deepEqual(idsOf(hook), [id, id]);
 });

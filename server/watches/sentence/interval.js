@@ -3,7 +3,7 @@ import {
   WATCH_INTERVALS_MIN,
 } from "@webhook-inbox/contract/enums";
 
-import { find, is, matchRoles, regroup } from "./terms.js";
+import { find, is, matchRoles, regroup, textOf } from "./terms.js";
 
 const DAY_MIN = 1440;
 /** The first pattern that a word fits gives its minutes. */
@@ -45,7 +45,8 @@ const isAdverb = ({ before, after }) =>
 
 /** Each is a pattern of roles, its minutes, and a test of its surroundings. */
 const SCHEDULES = [
-  ["number? times? every number|few? span", (run) => period(run.slice(-2))],
+  ["every number|few? span", period],
+  ["number times every number|few? span", (run) => period(run.slice(-2))],
   ["number times article|per span", rate],
   ["number times place article? span", rate],
   [
@@ -65,9 +66,16 @@ const SCHEDULES = [
   ["number span", period, standsAlone],
 ];
 
+/** "And check it hourly" is all about the interval, and no second request. */
+function leadInAt(terms, index) {
+  const run = matchRoles(terms, index, "or? check pronoun?");
+  return /^(?:and|checking)$/.test(run?.[0].word) && index > 0 ? run : [];
+}
+
 /** Joins each phrase about how often to check into a "schedule" term with `minutes`. */
 export function groupSchedules(terms) {
-  return regroup(terms, (index) => {
+  return regroup(terms, (start) => {
+    const index = start + leadInAt(terms, start).length;
     for (const [pattern, toMinutes, fits = () => true] of SCHEDULES) {
       const run = matchRoles(terms, index, pattern);
       if (!run) continue;
@@ -76,7 +84,8 @@ export function groupSchedules(terms) {
       const clock = matchRoles(terms, end, "place clock") ?? [];
       return {
         role: "schedule",
-        length: run.length + clock.length,
+        length: end - start + clock.length,
+        wording: textOf(run),
         minutes: toMinutes(run),
         namesClockTime: clock.length > 0,
       };
@@ -96,7 +105,7 @@ export function readInterval(terms) {
   if (intervalMin !== asked.minutes) {
     return {
       intervalMin,
-      note: `This is the nearest interval to “${asked.text}”.`,
+      note: `This is the nearest interval to “${asked.wording}”.`,
     };
   }
   const note = "Checks count from when you confirm, not from a time of day.";

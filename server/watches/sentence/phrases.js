@@ -11,6 +11,8 @@ const WHERE_FOUND = "publish show appear respond by";
 /** "Of the Team plan" picks one price among several; "of this lamp" does not. */
 const OWNER =
   /^(?:of|for) (?!th(?:is|at|ese|ose) |(?:the |my )?(?:item|product)$)/i;
+/** "The number next to Total" goes by that label. */
+const BESIDE = /^(?:next to|beside|under|after) (?:the )?(?=\p{L})/u;
 const KIND_OF_NAME = "part wording field quantity";
 
 export function trim(terms, leading, trailing = leading) {
@@ -70,7 +72,9 @@ export function lastNounPhrase(phrase) {
 export function awaitsAnEnd(cues) {
   return (
     Boolean(find(cues, "not change")) &&
-    cues.every((term) => is(term, `${LINKING} article wording label change`))
+    cues.every((term) =>
+      is(term, `${LINKING} article wording label change polite schedule`),
+    )
   );
 }
 
@@ -126,7 +130,7 @@ function spokenName(phrase) {
   if (is(words[0], "price") && !hasOwner) return "price";
   if (is(words[0], "stock") && !is(words[1], "price")) return "stock";
   const name = trim(words, "", `${UNNAMING} wording ${WHERE_FOUND}`);
-  return textOf(name) || titleIn(phrase);
+  return textOf(name).replace(BESIDE, "") || titleIn(phrase);
 }
 
 /** "The careers page" names no part, and "the fees on the tuition page" only one. */

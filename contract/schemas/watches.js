@@ -47,8 +47,8 @@ export const watchChange = input({
   sentence,
   // A name alone keeps the stored value; a null or empty name removes both.
   ...header,
-  // The `selector` of one of the watch's candidates, or any other.
-  selector: { ...sentence, maxLength: 1000 },
+  // The `selector` of one of the watch's candidates, or any other. Null keeps it.
+  selector: orNull({ ...sentence, maxLength: 1000 }),
   intervalMin,
   reach,
   everyChange: flag,
@@ -63,6 +63,7 @@ export const checksQuery = pageQuery({ changed: flag });
 
 export const watch = output({
   id,
+  userId: id,
   sentence: text,
   state: oneOf(WATCH_STATES),
   // Null in a draft whose sentence leaves them open.

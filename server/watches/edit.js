@@ -86,9 +86,17 @@ async function previewEdit(services, watch, { everyChange, ...reading }) {
   return everyChange === undefined ? {} : restateCondition(services, edited);
 }
 
-export async function editWatch(services, userId, id, wanted) {
-  const { intervalMin, reach, ...previewed } = wanted;
+/** A watch sent back whole repeats its selector, which picks nothing. */
+function withoutRepeat({ selector, ...change }, watch) {
+  const isRepeat =
+    !selector || (change.sentence && selector === watch.selector);
+  return isRepeat ? change : { ...change, selector };
+}
+
+export async function editWatch(services, userId, id, change) {
   const before = await findWatch(services.db, userId, id);
+  const wanted = withoutRepeat(change, before);
+  const { intervalMin, reach, ...previewed } = wanted;
   const read = await previewEdit(services, before, previewed);
 
   return changeWatch(services, userId, id, async (watch, trx) => {

@@ -44,3 +44,24 @@ test("a watched price can be charted, and a part that looks like a number cannot
   const version = await addWatch(owner, `#version on ${url} changes`);
   assert.deepEqual([price.numeric, version.numeric], [true, false]);
 });
+
+test("a watch of any kind, sent back whole after a failed check, keeps its baseline", async (t) => {
+  const { site, owner } = await startWithSite(t);
+  for (const [index, { sentence, answers }] of Object.values(
+    STORIES,
+  ).entries()) {
+    const path = `/${index}`;
+    const url = site.serve(path, answers[0]);
+    const watch = await addWatch(owner, sentence.replace("URL", url));
+    if (watch.kind !== "http_status") site.serve(path, { status: 503 });
+    await watch.check();
+
+    site.serve(path, answers[1]);
+    const edited = await watch.edit({
+      ...(await watch.read()),
+      intervalMin: 60,
+    });
+    assert.deepEqual([edited.userId, edited.intervalMin], [owner.user.id, 60]);
+    assert.equal((await watch.check()).changed, true, watch.kind);
+  }
+});

@@ -23,6 +23,7 @@ export function presentWatch(watch, user, now) {
     ...forKind(watch),
     ...presentPreview(watch),
     id: watch.id,
+    userId: watch.userId,
     sentence: watch.sentence,
     state: watch.state,
     headerName: watch.headerName,

@@ -1,6 +1,6 @@
 import { BODY_MAX_CHARS } from "@webhook-inbox/contract/limits";
 import { RE2JS, RE2Set } from "re2js";
-import { cutText } from "./text.js";
+import { cutText, normaliseText } from "./text.js";
 
 /** For the states that one source's patterns remember between sends. */
 const CACHE_MAX_BYTES = 2 * 1024 * 1024;
@@ -24,6 +24,6 @@ export function createPatternSet(fieldCount) {
     /** Gives the pattern's number. */
     add: (pattern) => set.add(pattern.normalize()),
     /** Gives the numbers of the patterns that `text` matches. */
-    match: (text) => set.match(cutText(text, BODY_MAX_CHARS).normalize()),
+    match: (text) => set.match(normaliseText(cutText(text, BODY_MAX_CHARS))),
   };
 }

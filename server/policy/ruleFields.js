@@ -11,9 +11,21 @@ export function toNumber(value) {
   return DECIMAL.test(text) ? Number(text) : NaN;
 }
 
-/** Phone keyboards curl the quotes that scripts send straight. */
+const PLAIN_FORMS = {
+  // Phone keyboards curl the quotes that scripts send straight.
+  "‘": "'",
+  "’": "'",
+  "“": '"',
+  "”": '"',
+  // What lowercasing leaves different between two cases of one word.
+  ς: "σ",
+  ß: "ss",
+  "i\u0307": "i",
+};
+const OTHER_FORM = new RegExp(Object.keys(PLAIN_FORMS).join("|"), "g");
+
 export function foldForRules(text) {
-  return foldText(text).replace(/[‘’]/g, "'").replace(/[“”]/g, '"');
+  return foldText(text).replace(OTHER_FORM, (form) => PLAIN_FORMS[form]);
 }
 
 export const isPayloadField = (field) => field.startsWith("payload.");

@@ -3,6 +3,7 @@ import { fieldReader, foldForRules, toNumber } from "./ruleFields.js";
 import { cutText } from "./text.js";
 
 const QUOTED_VALUE_MAX_CHARS = 60;
+const LETTER = String.raw`[\p{L}\p{N}]`;
 
 export const OP_WORDS = {
   contains: "contains",
@@ -14,6 +15,15 @@ export const OP_WORDS = {
   lt: "is below",
 };
 
+/** Spaces on both sides ask for whole words: " ok " is not in "token". */
+function searchFor(wanted, written) {
+  if (!/^\s.*\s$/s.test(written))
+    return ({ folded }) => folded.includes(wanted);
+  const literal = wanted.replace(/[\\^$.*+?()[\]{}|]/g, "\\$&");
+  const words = new RegExp(`(?<!${LETTER})${literal}(?!${LETTER})`, "u");
+  return ({ folded }) => words.test(folded);
+}
+
 function compileTest({ op, value: written }, patterns) {
   if (op === "matches") {
     const number = patterns.add(String(written));
@@ -24,9 +34,10 @@ function compileTest({ op, value: written }, patterns) {
   const bound = toNumber(written);
   // The number 1.5 is "1.50", but the version "1.5" is not.
   const equals = ({ folded, value }) => folded === wanted || value === bound;
+  const contains = searchFor(wanted, written);
   return {
-    contains: ({ folded }) => folded.includes(wanted),
-    notContains: ({ folded }) => !folded.includes(wanted),
+    contains,
+    notContains: (forms) => !contains(forms),
     equals,
     notEquals: (forms) => !equals(forms),
     gt: ({ folded }) => toNumber(folded) > bound,

@@ -39,7 +39,25 @@ testCases("text compares however it was typed", [
   ["Cafe\u0301", "matches", "^CAFÉ$", true],
   ['can\'t reach "db"', "equals", "can’t reach “db”", true],
   ["a+b", "contains", "a.b", false],
+  ["Straße", "equals", "STRASSE", true],
+  ["ΣΦΑΛΜΑ ΣΥΣΤΗΜΑΤΟΣ", "contains", "ΣΥΣ", true],
+  ["İSTANBUL", "contains", "istanbul", true],
 ]);
+
+testCases("spaces on both sides of a value ask for whole words", [
+  ["Token broken", "contains", " ok ", false],
+  ["Token broken", "notContains", " ok ", true],
+  ["OK: 3 files", "contains", " ok ", true],
+  ["Built (c++)", "contains", " C++ ", true],
+  // Phone keyboards add this one by themselves.
+  ["Build failed", "contains", "fail ", true],
+]);
+
+test("a pile of accents is read only as far as any language needs", () => {
+  const x = `a${"\u0301\u0316".repeat(15_000)} failed`;
+  const { folded } = fieldReader("payload.x")({ payload: { x } });
+  assert.match(folded, /^á\p{M}{29} failed$/u);
+});
 
 testCases("numbers compare as numbers, and nothing else does", [
   [100, "gt", "90", true],

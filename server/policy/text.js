@@ -6,6 +6,8 @@ const TERMINAL_CODES =
   /\x1b(?:\[[0-?]*[ -/]*[@-~]|\][^\x07\x1b\n]*(?:\x07|\x1b\\)|[ -/]*[0-~])/g;
 const CONTROL_CHARACTERS = /[\0-\x08\x0b-\x1f\x7f-\x9f\ufeff]/g;
 /* eslint-enable no-control-regex */
+// Unicode's own bound for a run of accents, which no language comes near.
+const PILED_MARKS = /[\p{M}\uff9e\uff9f]{31,}/gu;
 const graphemes = new Intl.Segmenter("en", { granularity: "grapheme" });
 
 /** Text without colour codes, control characters or mixed line endings. */
@@ -32,9 +34,16 @@ export function oneLine(text) {
   return text.replace(/\s+/g, " ").trim();
 }
 
+/** Normalising sorts each run of accents, in time that grows with its square. */
+export function normaliseText(text, form) {
+  return text
+    .replace(PILED_MARKS, (marks) => marks.slice(0, 30))
+    .normalize(form);
+}
+
 /** The form in which two texts are compared: case and spacing don't count. */
 export function foldText(text) {
-  return oneLine(text.normalize("NFKC")).toLowerCase();
+  return oneLine(normaliseText(text, "NFKC")).toLowerCase();
 }
 
 /** At most `maxChars` code points, cut between whole characters and marked. */

@@ -123,6 +123,7 @@ for (const [type, source] of [
   ["text/plain", "<p>In <b>stock</b></p>"],
   ["text/plain", "<lamp> in stock"],
   ["text/xml", '<?xml version="1.0"?><html><p>In <b>stock</b></p></html>'],
+  ["text/html", '<?xml encoding="utf-8" ?><p>In <b>stock</b></p>'],
   ["text/html", "<rss><item><title>In stock</title></item></rss>"],
   ["", '<?xml version="1.0"?><lamp><![CDATA[In stock]]></lamp>'],
   ["application/xml", '<lamp state="In stock"/>'],

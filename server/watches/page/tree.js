@@ -6,6 +6,7 @@ const OPENING_CHARS = 1024;
 const PLAIN_TYPE = /json|text\/(?:plain|csv|markdown)/i;
 const HTML_OPENING = /^<(?:[^]*<)?(?:!doctype html|html|head|body)[\s>]/i;
 const HTML_FRAGMENT = /^<(?:h1|h2|main|div|p|span|ul|table)[\s>]/i;
+const HTML_ROOT = /^(?:html|head|body|meta|script|div|p)$/i;
 const XML_OPENING = /^<(?:\?xml|rss|feed)[\s>]/;
 
 function treeOfLines(lines) {
@@ -23,7 +24,7 @@ function treeOfXml(source) {
   const root = parseHtml(source, { xmlMode: true });
   if (!root) return null;
   const elements = findAll(() => true, root.children);
-  if (elements[0]?.name.toLowerCase() === "html") return parseHtml(source);
+  if (HTML_ROOT.test(elements[0]?.name)) return parseHtml(source);
   const lines = elements
     .flatMap(({ name, attribs, children }) => [
       ...Object.entries(attribs),

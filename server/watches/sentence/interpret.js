@@ -6,7 +6,12 @@ import { groupAmounts } from "./amounts.js";
 import { readCondition } from "./condition.js";
 import { HINTS } from "./hints.js";
 import { groupSchedules, readInterval } from "./interval.js";
-import { demoteCommands, groupTitles, quoteSpokenText } from "./literals.js";
+import {
+  demoteCommands,
+  groupTitles,
+  quoteNamedText,
+  quoteSpokenText,
+} from "./literals.js";
 import {
   dropAsides,
   dropParticiples,
@@ -49,7 +54,7 @@ const STEPS = [
 export function interpret(sentence) {
   const line = cutText(oneLine(cleanText(sentence)), SENTENCE_MAX_CHARS);
   const target = readTarget(STEPS.reduce((input, step) => step(input), line));
-  const terms = quoteSpokenText(dropParticiples(target.terms));
+  const terms = quoteNamedText(quoteSpokenText(dropParticiples(target.terms)));
   const { hint, ...condition } = readCondition(terms, target.url);
   const interval = readInterval(terms);
   const url =

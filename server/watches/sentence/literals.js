@@ -1,5 +1,5 @@
 import { FRAME, mentionsApi, trim, wordsAfter } from "./phrases.js";
-import { find, is, regroup, textOf } from "./terms.js";
+import { find, is, matchRoles, regroup, textOf } from "./terms.js";
 
 const COMMANDS = "ask alert watch check polite when";
 const OPENS_TEXT = "when say show article wording called";
@@ -85,4 +85,26 @@ function spokenText(run) {
     );
   if (lead) return words.slice(lead[0].split(" ").length);
   return /^article .* label$/.test(opening) ? words.slice(1, -1) : words;
+}
+
+/** In "the text service down appears", all between is meant to the letter. */
+export function quoteNamedText(terms) {
+  const noun = terms.findIndex((_, at) =>
+    matchRoles(terms, at - 1, "article wording"),
+  );
+  const verb = terms.findLastIndex((term) => is(term, "appear vanish"));
+  const words = trim(
+    terms.slice(noun + 1, verb),
+    "",
+    "be helper filler not back label target",
+  );
+  const isNamed =
+    noun >= 0 &&
+    verb > noun &&
+    words.length > 1 &&
+    !is(words[0], "place below above") &&
+    !find(words, "quote css path target pause when ask or");
+  if (!isNamed) return terms;
+  const quote = { role: "quote", quoted: textOf(words), length: words.length };
+  return regroup(terms, (index) => (index === noun + 1 ? quote : null));
 }

@@ -3,12 +3,15 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
+import { useNavigation } from "@react-navigation/native";
 import { createContext, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import holdFocus from "~/lib/holdFocus";
 import onDismissKey from "~/lib/onDismissKey";
+import stopAll from "~/lib/stopAll";
 import { COLUMN, RADIUS, SPACE, useThemed } from "~/theme";
 
 import IconButton from "./IconButton";
@@ -20,6 +23,12 @@ function Backdrop(props) {
   return (
     <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />
   );
+}
+
+function Dialog(props) {
+  const view = useRef(null);
+  useEffect(() => holdFocus(view.current), []);
+  return <View ref={view} role="dialog" aria-modal {...props} />;
 }
 
 /** A bottom sheet as tall as its content. `flush` drops the padding, for rows. */
@@ -34,6 +43,7 @@ export default function Sheet({
   const { t } = useTranslation();
   const styles = useThemed(stylesFor);
   const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
   const modal = useRef(null);
   const presented = useRef(false);
 
@@ -44,9 +54,15 @@ export default function Sheet({
       return undefined;
     }
     presented.current = true;
+    // A keyboard that is open for the page's field would cover the sheet.
+    Keyboard.dismiss();
     modal.current.present();
-    return onDismissKey(() => modal.current.dismiss());
-  }, [visible]);
+    const dismiss = () => modal.current?.dismiss();
+    return stopAll([
+      onDismissKey(dismiss),
+      navigation.addListener("blur", dismiss),
+    ]);
+  }, [visible, navigation]);
 
   function handleDismiss() {
     presented.current = false;
@@ -68,9 +84,7 @@ export default function Sheet({
       containerStyle={styles.container}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-modal
+        <Dialog
           aria-label={title}
           style={{ paddingBottom: insets.bottom + SPACE.page }}
           testID={testID}
@@ -94,7 +108,7 @@ export default function Sheet({
           <View style={!flush && styles.padded}>
             <InsideSheet value>{children}</InsideSheet>
           </View>
-        </View>
+        </Dialog>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );

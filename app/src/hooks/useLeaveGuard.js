@@ -1,7 +1,8 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useRef } from "react";
+import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 
+import askBeforeUnload from "~/lib/askBeforeUnload";
 import { askToConfirm } from "~/stores";
 
 /**
@@ -13,6 +14,7 @@ export default function useLeaveGuard(unsaved, wording) {
   const navigation = useNavigation();
   const allowed = useRef(false);
 
+  useEffect(() => (unsaved ? askBeforeUnload() : undefined), [unsaved]);
   usePreventRemove(unsaved, async ({ data }) => {
     const mayLeave =
       allowed.current ||

@@ -1,5 +1,6 @@
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { Keyboard, StyleSheet } from "react-native";
 import { Snackbar } from "react-native-paper";
 
 import { dismissMessage, useFeedback } from "~/stores";
@@ -11,8 +12,13 @@ const SHOWN_MS = 5000;
 export default function MessageBar() {
   const { t } = useTranslation();
   const message = useFeedback((state) => state.message);
-  if (!message) return null;
 
+  useEffect(() => {
+    // A phone's keyboard would hide the bar, and with it a failed save.
+    if (message && Keyboard.isVisible()) Keyboard.dismiss();
+  }, [message]);
+
+  if (!message) return null;
   return (
     <Snackbar
       key={message}

@@ -16,6 +16,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import CrashGuard from "~/components/CrashGuard";
 import Icon from "~/components/Icon";
+import toggleOnSpace from "~/lib/toggleOnSpace";
 import { queryClient } from "~/network/serverCache";
 import { useDevice } from "~/stores";
 import { THEMES } from "~/theme";
@@ -38,6 +39,7 @@ export default function Layout({ children, ...navigationProps }) {
   useEffect(() => {
     SystemUI.setBackgroundColorAsync(theme.colors.page);
   }, [theme]);
+  useEffect(toggleOnSpace, []);
 
   return (
     <GestureHandlerRootView style={styles.fill}>

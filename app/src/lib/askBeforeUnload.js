@@ -1,0 +1,2 @@
+/** A phone app has no tab to reload or close. */
+export default function askBeforeUnload() {}

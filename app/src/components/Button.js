@@ -10,6 +10,9 @@ const MODES = {
   text: "text",
 };
 
+// Paper keeps a label to one line, so a larger one would lose words.
+const LARGEST_TEXT_SCALE = 1.5;
+
 /** `tone` colours the label of a secondary or text button. */
 export default function Button({
   label,
@@ -40,6 +43,7 @@ export default function Button({
       style={[styles.button, style]}
       contentStyle={styles.content}
       labelStyle={styles.label}
+      maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
       {...props}
     >
       {label}

@@ -27,6 +27,9 @@ export default function Tabs() {
       screenOptions={{
         ...header,
         tabBarHideOnKeyboard: Platform.OS === "android",
+        // Beside the icon, the label would lie under the badge.
+        tabBarLabelPosition: "below-icon",
+        tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.secondary,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
         tabBarBadgeStyle: {

@@ -32,7 +32,9 @@ test("the demo", async (t) => {
       const titled = (title) => cards.find((card) => card.title === title);
       assert.equal(titled("Photo backup failed").reach, "breakthrough");
       assert.equal(titled("Supplier is slow").count, 3);
-      assert.equal((await owner.all("/digests"))[0].count, 3);
+      const [digest] = await owner.all("/digests");
+      const { count, deliveries } = await owner.get(`/digests/${digest.id}`);
+      assert.deepEqual([count, deliveries[0].status], [3, "sent"]);
 
       const fired = (await owner.all("/watches")).map(
         ({ id, kind, state }) =>

@@ -63,7 +63,8 @@ export default function CheckEntry({ watch, check, startsOpen = false }) {
   const count = check.ignored.length;
   const unfolds = check.changed || count > 0;
   const lines = [
-    check.error ?? check.value,
+    // An open diff already shows the new value.
+    !(open && check.diff) && (check.error ?? check.value),
     check.note,
     count > 0 && t("watches.check.ignored", { count }),
   ];

@@ -6,13 +6,15 @@ import { RADIUS, SPACE, useThemed } from "~/theme";
 
 import Mark from "./Mark";
 
+const onOneLine = (text) => text.replace(/\s+/g, " ");
 const literally = (text) => text.replace(/[\\^$.*+?()[\]{}|]/g, "\\$&");
 
 /** What a read found besides the value, with the awaited words marked. */
 export default function Excerpt({ watch: { excerpt, text, preview } }) {
   const { t } = useTranslation();
   const styles = useThemed(stylesFor);
-  if (!excerpt || excerpt === preview.at(-1).text) return null;
+  if (!excerpt || onOneLine(excerpt) === onOneLine(preview.at(-1).text))
+    return null;
   const pieces = text
     ? excerpt.split(new RegExp(`(${literally(text)})`, "i"))
     : [excerpt];

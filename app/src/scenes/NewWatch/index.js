@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 
 import Button from "~/components/Button";
 import Notice from "~/components/Notice";
@@ -13,9 +13,11 @@ import useLeaveGuard from "~/hooks/useLeaveGuard";
 import useWatch, { watchPath } from "~/hooks/useWatch";
 import api from "~/network/api";
 import { keepAnswer } from "~/network/serverCache";
+import { SPACE } from "~/theme";
 
 import Examples from "./Examples";
 import Preview from "./Preview";
+import useScrollPast from "./useScrollPast";
 
 /** Writes a draft, or reviews the one that the `draft` parameter names. */
 export default function NewWatch({ route, navigation }) {
@@ -23,6 +25,7 @@ export default function NewWatch({ route, navigation }) {
   const id = route.params?.draft;
   const query = useWatch(id);
   const draft = query.data;
+  const { pageRef, onLayout, scrollPast } = useScrollPast();
 
   async function createDraft(body) {
     const created = await api.post("/watches", body);
@@ -31,9 +34,12 @@ export default function NewWatch({ route, navigation }) {
     return created;
   }
 
-  const form = useSentenceForm(draft, (body) => {
+  const form = useSentenceForm(draft, async (body) => {
     Keyboard.dismiss();
-    return draft ? query.save(body) : createDraft(body);
+    const read = await (draft ? query.save(body) : createDraft(body));
+    // A sentence that still lacks something stays in sight.
+    if (read.confirmable) scrollPast();
+    return read;
   });
   const allowLeaving = useLeaveGuard(form.dirty);
 
@@ -49,16 +55,18 @@ export default function NewWatch({ route, navigation }) {
   }, [confirmed, id, navigation]);
 
   const page = () => (
-    <Page testID="new-watch">
-      {draft?.agentName ? (
-        <Notice
-          icon="robot-outline"
-          title={t("watches.fromAgent", { agentName: draft.agentName })}
-          message={t("watches.new.fromAgentMeaning")}
-          testID="watch-agent"
-        />
-      ) : null}
-      <SentenceFields form={form} savedHeaderName={draft?.headerName} />
+    <Page ref={pageRef} testID="new-watch">
+      <View onLayout={onLayout} style={styles.fields}>
+        {draft?.agentName ? (
+          <Notice
+            icon="robot-outline"
+            title={t("watches.fromAgent", { agentName: draft.agentName })}
+            message={t("watches.new.fromAgentMeaning")}
+            testID="watch-agent"
+          />
+        ) : null}
+        <SentenceFields form={form} savedHeaderName={draft?.headerName} />
+      </View>
       <Button
         variant={draft && !form.dirty ? "secondary" : "primary"}
         icon="text-search"
@@ -83,3 +91,5 @@ export default function NewWatch({ route, navigation }) {
 
   return id && !draft ? <WhenFound query={query}>{page}</WhenFound> : page();
 }
+
+const styles = StyleSheet.create({ fields: { gap: SPACE.gap } });

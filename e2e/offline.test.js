@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { addWatch } from "../server/testing/watches.js";
 import {
   cardTitled,
   eventually,
@@ -9,6 +10,7 @@ import {
   shown,
   startWithSource,
 } from "./support/index.js";
+import { startWatching } from "./support/watches.js";
 
 async function openWithSavedCard(t) {
   const { server, owner, source } = await startWithSource(t);
@@ -56,4 +58,21 @@ test("after the server was away, the app catches up by itself", async (t) => {
 
   await expectTitles(page, ["Sent in the gap", "Backup finished"]);
   await shown(page, "offline-bar").waitFor({ state: "detached" });
+});
+
+test("a source and a watch that were only listed open offline", async (t) => {
+  const { server, site, owner, open } = await startWatching(t);
+  await owner.addSource({ reach: "badge" });
+  await addWatch(owner, `${site.serve("/", "Up")} goes down`);
+  const { press, sees, isOff } = await open("sources");
+  await sees("source-card", "Badge");
+  await press("tab-watches");
+  await sees("watch-card", "goes down");
+  await server.stop();
+
+  await press("watch-card");
+  await sees("watch-summary", "200");
+  await isOff("watch-check");
+  await press("header-back", "tab-sources", "source-card");
+  await sees("source-reach", "Badge");
 });

@@ -1,10 +1,9 @@
 import { FlashList } from "@shopify/flash-list";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { SPACE } from "~/theme";
 
-import Button from "./Button";
+import { NextPage } from "./ShowMore";
 import usePageScroll from "./usePageScroll";
 import WhenReady from "./WhenReady";
 
@@ -17,7 +16,6 @@ export default function PagedList({
   onRefresh = query.refresh,
   testID,
 }) {
-  const { t } = useTranslation();
   const scroll = usePageScroll(onRefresh);
 
   return (
@@ -32,16 +30,7 @@ export default function PagedList({
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}
       ListEmptyComponent={<WhenReady query={query}>{() => empty}</WhenReady>}
-      ListFooterComponent={
-        query.hasMore ? (
-          <Button
-            variant="text"
-            label={t("common.showMore")}
-            busy={query.loadingMore}
-            onPress={query.loadMore}
-          />
-        ) : null
-      }
+      ListFooterComponent={<NextPage query={query} />}
       testID={testID}
     />
   );

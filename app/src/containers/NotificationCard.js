@@ -6,16 +6,11 @@ import Card from "~/components/Card";
 import ReachIcon from "~/components/ReachIcon";
 import Text from "~/components/Text";
 import { formatRelative } from "~/i18n/time";
+import { excerptOf } from "~/lib/cardText";
 import useClock from "~/lib/useClock";
 import { SPACE, useThemed } from "~/theme";
 
 import CardPills from "./CardPills";
-
-// More than two lines hold; laying out the rest would only cost time.
-const EXCERPT_CHARS = 300;
-
-const excerptOf = (body) =>
-  body.replace(/\s+/g, " ").trim().slice(0, EXCERPT_CHARS);
 
 /** A card in a list, which opens its detail. Other props go to the button. */
 export default function NotificationCard({ card, ...props }) {
@@ -23,7 +18,7 @@ export default function NotificationCard({ card, ...props }) {
   const navigation = useNavigation();
   const styles = useThemed(stylesFor);
   const age = useClock(() => formatRelative(card.lastAt));
-  const excerpt = excerptOf(card.body);
+  const excerpt = excerptOf(card);
 
   return (
     <Card
@@ -60,7 +55,7 @@ export default function NotificationCard({ card, ...props }) {
         >
           {card.title}
         </Text>
-        {excerpt && excerpt !== card.title ? (
+        {excerpt ? (
           <Text variant="secondary" numberOfLines={2}>
             {excerpt}
           </Text>

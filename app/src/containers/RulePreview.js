@@ -1,11 +1,11 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import Button from "~/components/Button";
 import Icon from "~/components/Icon";
 import Notice from "~/components/Notice";
 import Pill from "~/components/Pill";
 import RowGroup from "~/components/RowGroup";
+import ShowMore from "~/components/ShowMore";
 import Text from "~/components/Text";
 import { t } from "~/i18n";
 import { formatDateTime } from "~/i18n/time";
@@ -81,11 +81,7 @@ export default function RulePreview({ sends }) {
             <ChangedSend key={send.id} {...send} />
           ))}
           {changed.length > limit && (
-            <Button
-              variant="text"
-              label={t("common.showMore")}
-              onPress={() => setLimit(Infinity)}
-            />
+            <ShowMore onPress={() => setLimit(Infinity)} />
           )}
         </RowGroup>
       )}

@@ -7,7 +7,8 @@ import useLiveQueryOptions from "./useLiveQueryOptions";
 
 /**
  * The answer to `GET path`. Options: `params`, `refetchOn`, `enabled`,
- * `refetchInterval`, and `load` where another module makes the request.
+ * `refetchInterval`, `load` where another module makes the request, and
+ * `fallback`, which gives what to show when nothing was saved and it fails.
  */
 export default function useServerData(path, options = {}) {
   const shared = useLiveQueryOptions(path, "one", options);
@@ -16,10 +17,11 @@ export default function useServerData(path, options = {}) {
     refetchInterval: options.refetchInterval,
     queryFn: options.load ?? (() => api.get(path, options.params)),
   });
+  const known = error ? (data ?? options.fallback?.()) : data;
 
   return {
     // A saved answer outlives any failure but "it no longer exists".
-    data: error?.status === 404 ? undefined : data,
+    data: error?.status === 404 ? undefined : known,
     error,
     loading: isLoading,
     refresh: () => refetch(),

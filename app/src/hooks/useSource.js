@@ -1,6 +1,7 @@
 import { EVENTS } from "@webhook-inbox/contract/events";
 
 import api from "~/network/api";
+import { listedCopy } from "~/network/serverCache";
 
 import useServerData from "./useServerData";
 
@@ -16,7 +17,10 @@ export const sourcePath = (id) => `/sources/${encodeURIComponent(id)}`;
 /** One source's query, with `save(changes)`. */
 export default function useSource(id) {
   const path = sourcePath(id);
-  const query = useServerData(path, { refetchOn: SOURCE_EVENTS });
+  const query = useServerData(path, {
+    refetchOn: SOURCE_EVENTS,
+    fallback: () => listedCopy("/sources", id),
+  });
   return {
     ...query,
     save: async (changes) => query.setData(await api.patch(path, changes)),

@@ -1,7 +1,7 @@
 import { EVENTS } from "@webhook-inbox/contract/events";
 
 import api from "~/network/api";
-import { keepAnswer } from "~/network/serverCache";
+import { keepAnswer, listedCopy } from "~/network/serverCache";
 
 import useServerData from "./useServerData";
 
@@ -20,6 +20,7 @@ export default function useWatch(id) {
   const query = useServerData(path, {
     refetchOn: WATCH_EVENTS,
     enabled: Boolean(id),
+    fallback: () => listedCopy("/watches", id),
   });
 
   async function keep(request) {

@@ -63,6 +63,14 @@ export function keepAnswer(path, data) {
   queryClient.setQueriesData(filter, data);
 }
 
+/** What the list at `path` last said of its item `id`. */
+export function listedCopy(path, id) {
+  return queryClient
+    .getQueryData([path, "list", {}])
+    ?.pages.flatMap(({ items }) => items)
+    .find((item) => item.id === id);
+}
+
 export function forgetAnswer(path) {
   queryClient.removeQueries({ queryKey: [path] });
 }

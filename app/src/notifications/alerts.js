@@ -1,5 +1,7 @@
 import { ALERT_BODY_MAX_CHARS } from "@webhook-inbox/contract/limits";
 
+import { bodyBelowTitle } from "~/lib/cardText";
+
 import tray from "./tray";
 
 // At the start, since Android asks no permission for an app without a channel.
@@ -16,8 +18,9 @@ function entryOfCard(id, { title, body, count }) {
     tag: id,
     path: `notifications/${id}`,
     title: count > 1 ? `${title} ×${count}` : title,
-    body:
-      body === title ? "" : [...body].slice(0, ALERT_BODY_MAX_CHARS).join(""),
+    body: [...bodyBelowTitle({ title, body })]
+      .slice(0, ALERT_BODY_MAX_CHARS)
+      .join(""),
   };
 }
 

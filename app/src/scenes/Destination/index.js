@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import EmptyState from "~/components/EmptyState";
+import GoneState from "~/components/GoneState";
 import Page from "~/components/Page";
 import WhenReady from "~/components/WhenReady";
 import useDestinations from "~/hooks/useDestinations";
@@ -20,15 +20,7 @@ export default function Destination({ route, navigation }) {
         onRemoved={navigation.goBack}
       />
     ) : (
-      <EmptyState
-        icon="send-outline"
-        message={t("destinations.detail.gone")}
-        action={{
-          label: t("common.back"),
-          icon: "arrow-left",
-          onPress: navigation.goBack,
-        }}
-      />
+      <GoneState message={t("destinations.detail.gone")} />
     );
   }
 

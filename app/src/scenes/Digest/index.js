@@ -44,7 +44,7 @@ export default function Digest({ route }) {
           renderCard={(card) => <NotificationCard card={card} />}
           empty={
             <EmptyState
-              icon="trash-can-outline"
+              icon="delete-outline"
               message={t("quiet.digest.deleted")}
             />
           }

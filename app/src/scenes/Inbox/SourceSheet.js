@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 
-import Button from "~/components/Button";
 import ChoiceRows from "~/components/ChoiceRows";
 import EmptyState from "~/components/EmptyState";
 import Sheet from "~/components/Sheet";
+import { NextPage } from "~/components/ShowMore";
 import WhenReady from "~/components/WhenReady";
 import useServerList from "~/hooks/useServerList";
 
@@ -35,14 +35,7 @@ export default function SourceSheet({ visible, value, onChoose, onClose }) {
           )
         }
       </WhenReady>
-      {query.hasMore && (
-        <Button
-          variant="text"
-          label={t("common.showMore")}
-          busy={query.loadingMore}
-          onPress={query.loadMore}
-        />
-      )}
+      <NextPage query={query} />
     </Sheet>
   );
 }

@@ -24,7 +24,7 @@ function actionsFor({ id, read }, t) {
     },
     {
       name: "delete",
-      icon: "trash-can-outline",
+      icon: "delete-outline",
       label: t("common.delete"),
       destructive: true,
       run: () => deleteCard(id),

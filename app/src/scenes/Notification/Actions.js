@@ -3,6 +3,7 @@ import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 
 import Button from "~/components/Button";
+import Section from "~/components/Section";
 import SourceActions from "~/containers/SourceActions";
 import useCanEdit from "~/hooks/useCanEdit";
 import { askToConfirm, deleteCard, markCard } from "~/stores";
@@ -36,7 +37,7 @@ export default function Actions({ card }) {
   }
 
   return (
-    <>
+    <Section title={t("inbox.detail.actions")}>
       <SourceActions card={card} />
       <Button
         variant="secondary"
@@ -48,12 +49,12 @@ export default function Actions({ card }) {
       />
       <Button
         variant="danger"
-        icon="trash-can-outline"
+        icon="delete-outline"
         label={t("common.delete")}
         disabled={!canEdit}
         onPress={remove}
         testID="notification-delete"
       />
-    </>
+    </Section>
   );
 }

@@ -7,14 +7,13 @@ import Text from "~/components/Text";
 import CardPills from "~/containers/CardPills";
 import openLink from "~/containers/openLink";
 import { formatDateTime } from "~/i18n/time";
+import { bodyBelowTitle, isPrintedJson } from "~/lib/cardText";
 import { SPACE } from "~/theme";
-
-// As the server prints a payload that it does not know.
-const PRINTED_JSON = /^[[{]\n/;
 
 export default function Message({ card }) {
   const { t } = useTranslation();
-  const { title, body, url } = card;
+  const { title, url } = card;
+  const body = bodyBelowTitle(card);
 
   return (
     <Card>
@@ -36,9 +35,9 @@ export default function Message({ card }) {
         </Text>
         <Text variant="meta">{formatDateTime(card.lastAt)}</Text>
       </View>
-      {body && body !== title ? (
+      {body ? (
         <Text
-          variant={PRINTED_JSON.test(body) ? "code" : "body"}
+          variant={isPrintedJson(card.body) ? "code" : "body"}
           selectable
           testID="notification-body"
         >
@@ -69,5 +68,5 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: SPACE.tight,
   },
-  sender: { flexGrow: 1, flexShrink: 1 },
+  sender: { flexGrow: 1, flexShrink: 1, maxWidth: "100%" },
 });

@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import Button from "~/components/Button";
 import Row from "~/components/Row";
 import RowGroup from "~/components/RowGroup";
 import Section from "~/components/Section";
+import ShowMore from "~/components/ShowMore";
 import { formatDateTime } from "~/i18n/time";
 
 const SHOWN_AT_FIRST = 5;
@@ -14,6 +14,7 @@ export default function Occurrences({ card: { count, occurrences } }) {
   const [expanded, setExpanded] = useState(false);
   const shown = expanded ? occurrences : occurrences.slice(0, SHOWN_AT_FIRST);
   const latest = occurrences.length - 1;
+  const bodiesDiffer = new Set(occurrences.map(({ body }) => body)).size > 1;
 
   return (
     <Section
@@ -30,15 +31,13 @@ export default function Occurrences({ card: { count, occurrences } }) {
               key={number}
               label={formatDateTime(at, { seconds: true })}
               value={`#${number}`}
-              description={body}
+              description={bodiesDiffer && body}
               testID="notification-occurrence"
             />
           );
         })}
         {shown.length < occurrences.length && (
-          <Button
-            variant="text"
-            label={t("common.showMore")}
+          <ShowMore
             onPress={() => setExpanded(true)}
             testID="notification-more-occurrences"
           />

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import EmptyState from "~/components/EmptyState";
+import GoneState from "~/components/GoneState";
 import Page from "~/components/Page";
 import WhenReady from "~/components/WhenReady";
 
@@ -11,19 +11,14 @@ import Occurrences from "./Occurrences";
 import Treatment from "./Treatment";
 import useCard from "./useCard";
 
-export default function Notification({ route, navigation }) {
+export default function Notification({ route }) {
   const { t } = useTranslation();
   const { id } = route.params;
   const query = useCard(id);
 
   if (query.gone) {
     return (
-      <EmptyState
-        icon="trash-can-outline"
-        message={t("inbox.detail.gone")}
-        action={{ label: t("common.back"), onPress: navigation.goBack }}
-        testID="notification-gone"
-      />
+      <GoneState message={t("inbox.detail.gone")} testID="notification-gone" />
     );
   }
   return (

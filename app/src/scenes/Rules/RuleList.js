@@ -48,12 +48,14 @@ export default function RuleList({ source, save }) {
 
   if (rules.length === 0) {
     return (
-      <EmptyState
-        icon="format-list-numbered"
-        title={t("sources.rules.emptyTitle")}
-        message={t("sources.rules.emptyMessage")}
-        action={add}
-      />
+      <Page>
+        <EmptyState
+          icon="format-list-numbered"
+          title={t("sources.rules.emptyTitle")}
+          message={t("sources.rules.emptyMessage")}
+          action={add}
+        />
+      </Page>
     );
   }
   return (

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 
-import Button from "~/components/Button";
 import EmptyState from "~/components/EmptyState";
 import Page from "~/components/Page";
+import { NextPage } from "~/components/ShowMore";
 import Text from "~/components/Text";
 import WhenReady from "~/components/WhenReady";
 import RequestCard from "~/containers/RequestCard";
@@ -28,14 +28,7 @@ export default function SourceActivity({ route }) {
           )
         }
       </WhenReady>
-      {query.hasMore && (
-        <Button
-          variant="secondary"
-          label={t("common.showMore")}
-          busy={query.loadingMore}
-          onPress={query.loadMore}
-        />
-      )}
+      <NextPage query={query} />
     </Page>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 
 import Button from "~/components/Button";
 import EmptyState from "~/components/EmptyState";
+import Page from "~/components/Page";
 import PagedList from "~/components/PagedList";
 import useCanEdit from "~/hooks/useCanEdit";
 import useServerList from "~/hooks/useServerList";
@@ -23,13 +24,15 @@ export default function Sources({ navigation }) {
   };
 
   return query.data?.length === 0 ? (
-    <EmptyState
-      icon="key-outline"
-      title={t("sources.list.emptyTitle")}
-      message={t("sources.list.emptyMessage")}
-      action={add}
-      testID="sources-empty"
-    />
+    <Page onRefresh={query.refresh}>
+      <EmptyState
+        icon="key-outline"
+        title={t("sources.list.emptyTitle")}
+        message={t("sources.list.emptyMessage")}
+        action={add}
+        testID="sources-empty"
+      />
+    </Page>
   ) : (
     <PagedList
       query={query}

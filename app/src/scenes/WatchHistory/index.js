@@ -2,11 +2,11 @@ import { EVENTS } from "@webhook-inbox/contract/events";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import Button from "~/components/Button";
 import Chips from "~/components/Chips";
 import EmptyState from "~/components/EmptyState";
 import Page from "~/components/Page";
 import RowGroup from "~/components/RowGroup";
+import { NextPage } from "~/components/ShowMore";
 import WhenReady from "~/components/WhenReady";
 import NotificationCard from "~/containers/NotificationCard";
 import CheckEntry from "~/containers/watches/CheckEntry";
@@ -86,15 +86,7 @@ export default function WatchHistory({ route }) {
               <Entries watch={watch} view={view} entries={entries} />
             )}
           </WhenReady>
-          {list.hasMore && (
-            <Button
-              variant="secondary"
-              label={t("common.showMore")}
-              busy={list.loadingMore}
-              onPress={list.loadMore}
-              testID="watch-history-more"
-            />
-          )}
+          <NextPage query={list} testID="watch-history-more" />
         </Page>
       )}
     </WhenFound>

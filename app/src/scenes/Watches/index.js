@@ -4,8 +4,9 @@ import { StyleSheet, View } from "react-native";
 
 import Button from "~/components/Button";
 import EmptyState from "~/components/EmptyState";
-import Text from "~/components/Text";
+import Page from "~/components/Page";
 import PagedList from "~/components/PagedList";
+import Text from "~/components/Text";
 import useCanEdit from "~/hooks/useCanEdit";
 import useServerData from "~/hooks/useServerData";
 import useServerList from "~/hooks/useServerList";
@@ -30,13 +31,15 @@ export default function Watches({ navigation }) {
   };
 
   return query.data?.length === 0 ? (
-    <EmptyState
-      icon="eye-outline"
-      title={t("watches.list.emptyTitle")}
-      message={t("watches.list.emptyMessage")}
-      action={add}
-      testID="watches-empty"
-    />
+    <Page onRefresh={query.refresh}>
+      <EmptyState
+        icon="eye-outline"
+        title={t("watches.list.emptyTitle")}
+        message={t("watches.list.emptyMessage")}
+        action={add}
+        testID="watches-empty"
+      />
+    </Page>
   ) : (
     <PagedList
       query={query}

@@ -1,8 +1,6 @@
+import { ALERT_BODY_MAX_CHARS } from "@webhook-inbox/contract/limits";
 import { cutText } from "../../policy/text.js";
 import { digestText } from "../channels/digestText.js";
-
-// About what an expanded notification shows.
-const ALERT_BODY_MAX_CHARS = 500;
 
 /** What a device is told of one card or digest. */
 export function alertOf(id, content) {

@@ -4,15 +4,11 @@ import { decodeText, isBinary, readContentType } from "./text.js";
 
 const STARTS_LIKE_JSON = /^\s*[{[]/;
 // In JSON, a quote after a letter always ends a string.
-const LONG_INTEGER_FIELD = /"(?<=\w"):\s*(-?\d{16,})(?=\s*[,}])/g;
+const LONG_INTEGER_FIELD = /"(?<=\w"):\s*(-?(?:9\d{15}|\d{17,40}))(?=\s*[,}])/g;
 
 /** A 64-bit id is read as text, since a number would change its last digits. */
-function payloadOf(json) {
-  const exact = json.replace(LONG_INTEGER_FIELD, (field, digits) =>
-    Number.isSafeInteger(Number(digits)) ? field : `":"${digits}"`,
-  );
-  return parseJson(exact).value;
-}
+const payloadOf = (json) =>
+  parseJson(json.replace(LONG_INTEGER_FIELD, '":"$1"')).value;
 
 /** GitHub and Slack clients wrap their JSON in `payload`, Uptime Kuma in `data`. */
 function unwrap(fields) {

@@ -62,3 +62,8 @@ test("a log that only starts like JSON meets none of its limits", async () => {
   const log = `[INFO] ${"{ ".repeat(100)}`;
   assert.equal(await readHook(Buffer.from(log)), log);
 });
+
+test("a number of twenty million digits does not break the reader", async () => {
+  const text = `{"a":${"1".repeat(20_000_000)}}`;
+  assert.deepEqual(await readHook(Buffer.from(text)), { a: Infinity });
+});

@@ -1,4 +1,3 @@
-import { BODY_MAX_CHARS } from "@webhook-inbox/contract/limits";
 import { joined } from "./wording.js";
 
 const MESSAGE_FIELDS = new Set(
@@ -6,8 +5,6 @@ const MESSAGE_FIELDS = new Set(
     " ",
   ),
 );
-/** Enough to fill a card even when most of it is markup. */
-const MARKUP_MAX_CHARS = 10 * BODY_MAX_CHARS;
 const REFERENCE = /<((?:https?:|mailto:|[@#!])[^<>|]*)(?:\|([^<>]*))?>/g;
 const BOLD = /(?<![\w*])\*{1,2}([^*\s](?:[^*\n]*[^*\s])?)\*{1,2}(?![\w*])/g;
 const LINK = /https?:\/\/[^\s<>|]+/;
@@ -85,7 +82,7 @@ export const slack = {
         ...attachments.map(attachmentText),
       ],
       "\n",
-    ).slice(0, MARKUP_MAX_CHARS);
+    );
     const [subject, ...lines] = withoutMarkup(markup).trim().split("\n");
     return {
       subject,

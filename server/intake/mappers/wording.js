@@ -1,3 +1,8 @@
+import { BODY_MAX_CHARS } from "@webhook-inbox/contract/limits";
+
+/** Fills a card even when most of it is markup, and spares reworking megabytes. */
+const TEXT_MAX_CHARS = 10 * BODY_MAX_CHARS;
+
 const OUTCOMES = new Map([
   ["success", "succeeded"],
   ["failure", "failed"],
@@ -11,7 +16,7 @@ export const isPrintable = (value) =>
   typeof value === "number" || (typeof value === "string" && value !== "");
 
 export const joined = (parts, separator) =>
-  parts.filter(isPrintable).join(separator);
+  parts.filter(isPrintable).join(separator).slice(0, TEXT_MAX_CHARS);
 
 export const words = (...parts) => joined(parts, " ");
 

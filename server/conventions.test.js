@@ -56,3 +56,16 @@ test("a link in the query keeps its two slashes", async (t) => {
   await postRaw(`${server.url}/send?key=${source.key}&body=${link}`, "");
   assert.equal((await owner.cards())[0].body, link);
 });
+
+test("a code of the wrong shape is a wrong code", async (t) => {
+  const { server, owner } = await startWithSource(t);
+  const { email } = owner.user;
+  await server.post("/auth/code", { email });
+  for (const code of ["12345", "abcdef", ""]) {
+    const { status } = await server.request("POST", "/auth/verify", {
+      email,
+      code,
+    });
+    assert.equal(status, 401);
+  }
+});

@@ -4,7 +4,7 @@ import {
   signIn,
   user,
 } from "@webhook-inbox/contract/schemas/accounts";
-import { noContent } from "@webhook-inbox/contract/schemas/common";
+import { noContent, text } from "@webhook-inbox/contract/schemas/common";
 import { settings, timeZones } from "@webhook-inbox/contract/schemas/settings";
 import { HOUR_MS } from "@webhook-inbox/contract/time";
 import { presentUser } from "../plans/entitlement.js";
@@ -12,6 +12,12 @@ import { forgetOldCodes } from "./codes.js";
 import { saveSettings, settingsOf } from "./settings.js";
 import { SIGN_IN_DOOR, forgetOldSignIns } from "./signIns.js";
 import { listTimeZones } from "./timeZones.js";
+
+// Only the form asks for six digits. Here any other code is a wrong one: 401.
+const anyCodeAnswer = {
+  ...codeAnswer,
+  properties: { ...codeAnswer.properties, code: { ...text, maxLength: 100 } },
+};
 
 export async function accountRoutes(app) {
   const { services } = app;
@@ -45,7 +51,7 @@ export async function accountRoutes(app) {
       config: SIGN_IN_DOOR,
       schema: {
         summary: "Sign in with a code",
-        body: codeAnswer,
+        body: anyCodeAnswer,
         response: { 200: signIn },
       },
     },

@@ -1,6 +1,6 @@
 import { createPatternSet } from "./patterns.js";
 import { fieldReader, foldForRules, toNumber } from "./ruleFields.js";
-import { cutText } from "./text.js";
+import { cutText, literal } from "./text.js";
 
 const QUOTED_VALUE_MAX_CHARS = 60;
 const LETTER = String.raw`[\p{L}\p{N}]`;
@@ -19,8 +19,10 @@ export const OP_WORDS = {
 function searchFor(wanted, written) {
   if (!/^\s.*\s$/s.test(written))
     return ({ folded }) => folded.includes(wanted);
-  const literal = wanted.replace(/[\\^$.*+?()[\]{}|]/g, "\\$&");
-  const words = new RegExp(`(?<!${LETTER})${literal}(?!${LETTER})`, "u");
+  const words = new RegExp(
+    `(?<!${LETTER})${literal(wanted)}(?!${LETTER})`,
+    "u",
+  );
   return ({ folded }) => words.test(folded);
 }
 

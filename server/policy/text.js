@@ -34,6 +34,9 @@ export function oneLine(text) {
   return text.replace(/\s+/g, " ").trim();
 }
 
+/** Pattern source that matches `text` itself. */
+export const literal = (text) => text.replace(/[\\^$.*+?()[\]{}|]/g, "\\$&");
+
 /** Normalising sorts each run of accents, in time that grows with its square. */
 export function normaliseText(text, form) {
   return text

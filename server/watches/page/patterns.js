@@ -13,4 +13,4 @@ export const wordsOf = (list) => `${EDGE}${anyOf(list)}${EDGE}`;
 /** Finds any of the words, in any case. */
 export const finderOf = (list) => new RegExp(wordsOf(list), "i");
 
-export const literal = (text) => text.replace(/[\\^$.*+?()[\]{}|]/g, "\\$&");
+export { literal } from "../../policy/text.js";

@@ -51,6 +51,7 @@ export default function Chip({
 const stylesFor = ({ colors }) => ({
   chip: {
     flexShrink: 1,
+    minWidth: TOUCH_SIZE + SPACE.gap,
     minHeight: TOUCH_SIZE,
     justifyContent: "center",
     borderRadius: TOUCH_SIZE / 2,
@@ -63,8 +64,9 @@ const stylesFor = ({ colors }) => ({
   content: {
     flexDirection: "row",
     alignItems: "center",
+    justifyContent: "center",
     gap: SPACE.tight,
-    paddingHorizontal: SPACE.page,
+    paddingHorizontal: 12,
   },
   label: { flexShrink: 1 },
 });

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { pageWith } from "../server/testing/watches.js";
-import { screenshot, shown } from "./support/index.js";
+import { eventually, screenshot, shown } from "./support/index.js";
 import { startWatching } from "./support/watches.js";
 
 const LIBRARY = pageWith(
@@ -41,6 +41,10 @@ test("a sentence is previewed in five lines, and confirmed with another interval
   await sees("watch-line-value", "5Current valuepresent");
   await sees("watch-excerpt", "Chess club (sold out)");
   await sees("watch-warning", "already on the page");
+  await eventually(async () => {
+    const { y } = await shown(page, "watch-preview").boundingBox();
+    assert.ok(y < page.viewportSize().height / 3, "The preview scrolls up");
+  });
   await screenshot(page, "watch-preview");
 
   await press("watch-interval-5");

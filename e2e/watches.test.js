@@ -123,7 +123,7 @@ test("a watch says why it cannot notify, and keeps the change that it saw", asyn
   // The refused notification opens the Paywall by itself.
   await sees("paywall", "Send");
   await press("header-back");
-  await sees("watch-latest-change", /500.*You were not told/s);
+  await sees("watch-latest-change", /You were not told.*After500/s);
   await screenshot(page, "watch-cannot-notify");
 });
 

@@ -1,6 +1,6 @@
 import { chooseServer } from "~/stores";
 
-export const SERVER_URL = "https://inbox.example.org";
+const SERVER_URL = "https://inbox.example.org";
 
 /** An answer in the server's error format. */
 export function refusal(status, error) {

@@ -4,7 +4,7 @@ import { useEffect } from "react";
 import createBatcher from "~/lib/createBatcher";
 import stopAll from "~/lib/stopAll";
 import { liveEvents } from "~/network/liveSocket";
-import { queryClient } from "~/network/serverCache";
+import { answerKey, queryClient } from "~/network/serverCache";
 
 const REFETCH_INTERVAL_MS = 1000;
 
@@ -36,7 +36,7 @@ export default function useLiveQueryOptions(
   }, [path, shape, eventNames]);
 
   return {
-    queryKey: [path, shape, params ?? {}],
+    queryKey: answerKey(path, shape, params),
     enabled,
     subscribed: useIsFocused(),
   };

@@ -1,7 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 
 import api from "~/network/api";
-import { queryClient } from "~/network/serverCache";
 
 import useLiveQueryOptions from "./useLiveQueryOptions";
 
@@ -11,9 +10,8 @@ import useLiveQueryOptions from "./useLiveQueryOptions";
  * `fallback`, which gives what to show when nothing was saved and it fails.
  */
 export default function useServerData(path, options = {}) {
-  const shared = useLiveQueryOptions(path, "one", options);
-  const { data, error, isLoading, refetch } = useQuery({
-    ...shared,
+  const { data, error, refetch } = useQuery({
+    ...useLiveQueryOptions(path, "one", options),
     refetchInterval: options.refetchInterval,
     queryFn: options.load ?? (() => api.get(path, options.params)),
   });
@@ -23,8 +21,6 @@ export default function useServerData(path, options = {}) {
     // A saved answer outlives any failure but "it no longer exists".
     data: error?.status === 404 ? undefined : known,
     error,
-    loading: isLoading,
     refresh: () => refetch(),
-    setData: (next) => queryClient.setQueryData(shared.queryKey, next),
   };
 }

@@ -20,7 +20,6 @@ export default function useServerList(path, options = {}) {
   return {
     data: query.data,
     error: query.error,
-    loading: query.isLoading,
     refresh: () => query.refetch(),
     hasMore: query.hasNextPage,
     loadingMore: query.isFetchingNextPage,

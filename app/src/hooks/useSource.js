@@ -1,7 +1,7 @@
 import { EVENTS } from "@webhook-inbox/contract/events";
 
 import api from "~/network/api";
-import { listedCopy } from "~/network/serverCache";
+import { keepAnswer, listedCopy } from "~/network/serverCache";
 
 import useServerData from "./useServerData";
 
@@ -23,6 +23,6 @@ export default function useSource(id) {
   });
   return {
     ...query,
-    save: async (changes) => query.setData(await api.patch(path, changes)),
+    save: async (changes) => keepAnswer(path, await api.patch(path, changes)),
   };
 }

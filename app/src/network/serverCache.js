@@ -14,6 +14,9 @@ export const queryClient = new QueryClient({
   },
 });
 
+/** `shape` is "one" for a single answer and "list" for pages. */
+export const answerKey = (path, shape, params = {}) => [path, shape, params];
+
 const firstPageOnly = (data) =>
   data.pages
     ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
@@ -56,17 +59,17 @@ export function refreshServerData() {
 }
 
 /** Takes what a write answered as the answer to `GET path`. */
-export function keepAnswer(path, data) {
-  const filter = { queryKey: [path] };
+export function keepAnswer(path, data, params) {
+  const queryKey = answerKey(path, "one", params);
   // A read that left before the write would bring the old state back.
-  queryClient.cancelQueries(filter);
-  queryClient.setQueriesData(filter, data);
+  queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(queryKey, data);
 }
 
 /** What the list at `path` last said of its item `id`. */
 export function listedCopy(path, id) {
   return queryClient
-    .getQueryData([path, "list", {}])
+    .getQueryData(answerKey(path, "list"))
     ?.pages.flatMap(({ items }) => items)
     .find((item) => item.id === id);
 }

@@ -12,12 +12,13 @@ import {
   startWithSource,
 } from "./support/index.js";
 
-async function swipe(page, title, distance) {
+async function swipe(page, title, distance, meanwhile) {
   const { x, y, width, height } = await cardTitled(page, title).boundingBox();
   const [fromX, atY] = [x + width / 2 - distance / 2, y + height / 2];
   await page.mouse.move(fromX, atY);
   await page.mouse.down();
   await page.mouse.move(fromX + distance, atY, { steps: 12 });
+  await meanwhile?.();
   await page.mouse.up();
 }
 
@@ -76,7 +77,12 @@ test("a swipe marks a card read, or uncovers Delete", async (t) => {
   const page = await openApp(t, server, { owner });
   await shown(page, "tab-inbox").getByText("2").waitFor();
 
-  await swipe(page, "Keep", 200);
+  await swipe(page, "Keep", 200, () =>
+    eventually(async () => {
+      const { x } = await shown(page, "card-mark").first().boundingBox();
+      assert.ok(x < 100, "The action shows where the card was.");
+    }),
+  );
   await shown(page, "tab-inbox").getByText("1").waitFor();
   await swipe(page, "Drop", -200);
   await screenshot(page, "inbox-swiped");

@@ -70,7 +70,8 @@ function SwipeableCard({ card }) {
   // Covered buttons are left out, or the keyboard and readers would find them.
   const strip = (direction, offered) => (
     <View style={[styles[direction], { width: offered.length * SLOT_WIDTH }]}>
-      {swipe?.direction === direction &&
+      {swipe &&
+        (swipe.direction ?? direction) === direction &&
         offered.map((action) => (
           <SwipeAction
             key={action.name}
@@ -88,10 +89,12 @@ function SwipeableCard({ card }) {
       overshootFriction={8}
       renderLeftActions={() => strip("right", [mark])}
       renderRightActions={() => strip("left", actions)}
-      onSwipeableOpenStartDrag={begin}
-      onSwipeableWillOpen={(direction) =>
-        direction === "right" ? perform(mark) : begin(direction)
-      }
+      // A drag that has not yet moved is reported as "left", so both sides show.
+      onSwipeableOpenStartDrag={() => begin(null)}
+      onSwipeableWillOpen={(direction) => {
+        begin(direction);
+        if (direction === "right") perform(mark);
+      }}
       onSwipeableClose={() => setSwipe(null)}
       containerStyle={styles.row}
     >
@@ -106,8 +109,8 @@ function SwipeableCard({ card }) {
           onAccessibilityAction: ({ nativeEvent }) =>
             actions.find(({ name }) => name === nativeEvent.actionName).run(),
         })}
-        // A mouse ends a swipe with a click, which must not open the card.
-        {...(swipe && { onPress: () => {} })}
+        // With a mouse, a swipe is also a press.
+        {...(swipe && { onPress: () => {}, onLongPress: undefined })}
       />
     </Swipeable>
   );

@@ -122,7 +122,7 @@ const EVENTS = {
 
 const THINGS = {
   anything:
-    "anything, something, everything, whatever, any thing, any news|activity, content~, stuff, smth",
+    "anything, anything's, something, something's, everything, whatever, any thing, any news|activity, content~, stuff, smth",
   page: "whole|entire? web? page|site, webpage, website, url, link, homepage, endpoint, json, response, server, service, api, app",
   part: `section, one|first|second|third|last|top|bottom? part, first|second|third|last section|paragraph|row|line, block, table, row, column, heading, header, paragraph, box, panel, area, element, div, span, selector, css selector?,
     widget, line, portion, tab`,

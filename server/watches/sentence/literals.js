@@ -101,7 +101,7 @@ export function quoteNamedText(terms) {
   const isNamed =
     noun >= 0 &&
     verb > noun &&
-    words.length > 1 &&
+    words.length > 0 &&
     !is(words[0], "place below above") &&
     !find(words, "quote css path target pause when ask or");
   if (!isNamed) return terms;

@@ -4,12 +4,12 @@ import {
   TITLE_MAX_CHARS,
 } from "@webhook-inbox/contract/limits";
 import { invalid } from "../platform/errors.js";
+import { parseWebUrl } from "../platform/webUrl.js";
 import { cleanText, cutText, isVisible, oneLine } from "./text.js";
 
 function webLink(text) {
-  const link = URL.parse(text);
-  const isWeb = link?.protocol === "http:" || link?.protocol === "https:";
-  if (!isWeb || link.href.length > LINK_MAX_CHARS) return null;
+  const link = parseWebUrl(text);
+  if (!link || link.href.length > LINK_MAX_CHARS) return null;
   return link.href === `${text}/` ? text : link.href;
 }
 

@@ -5,6 +5,7 @@ import {
 import { Agent } from "undici";
 import { ACCEPTED_ENCODINGS } from "../decompress.js";
 import { VERSION } from "../version.js";
+import { parseWebUrl } from "../webUrl.js";
 import { createAddressPolicy } from "./addresses.js";
 import { dropBody, readBody } from "./body.js";
 import { guardedConnector } from "./connector.js";
@@ -20,8 +21,8 @@ const OWN_HEADERS = {
 };
 
 function webAddress(address, base) {
-  const url = URL.parse(address, base);
-  if (!/^https?:$/.test(url?.protocol)) throw new OutboundError("bad_address");
+  const url = parseWebUrl(address, base);
+  if (!url) throw new OutboundError("bad_address");
   return url;
 }
 

@@ -1,4 +1,5 @@
 import { selectAll } from "css-select";
+import { parseWebUrl } from "../../platform/webUrl.js";
 
 const FEED_LINKS =
   'link[rel~="alternate" i]:is([type*="rss" i], [type*="atom" i], [type*="feed+json" i])';
@@ -6,8 +7,8 @@ const FEED_ANCHORS = 'a:is([href$=".atom"], [href$=".rss"])';
 
 /** A link made absolute, or undefined unless it leads to the web. */
 export function webLink(href, base) {
-  const url = href && typeof href === "string" && URL.parse(href, base);
-  return /^https?:$/.test(url?.protocol) ? url.href : undefined;
+  const url = href && typeof href === "string" && parseWebUrl(href, base);
+  return url ? url.href : undefined;
 }
 
 /** The feeds that a page offers, the declared ones first, without comment feeds. */

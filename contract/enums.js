@@ -40,7 +40,6 @@ export const WATCH_STATES = [
   "erroring",
   "deleted",
 ];
-export const WATCH_OPERATORS = ["lt", "gt", "eq", "ne"];
 export const WATCH_INTERVALS_MIN = [5, 15, 60, 1440];
 export const DEFAULT_WATCH_INTERVAL_MIN = 15;
 
